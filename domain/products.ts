@@ -1,0 +1,25 @@
+import { z } from 'zod';
+
+export const SUBSCRIPTION_PRODUCT_ID = 'dayroll_live_monthly';
+
+export const PACK_CREDITS = {
+  dayroll_credits_500: 500,
+  dayroll_credits_2000: 2000,
+  dayroll_credits_5000: 5000,
+} as const;
+
+export const productIdSchema = z.enum([
+  'dayroll_credits_500',
+  'dayroll_credits_2000',
+  'dayroll_credits_5000',
+  SUBSCRIPTION_PRODUCT_ID,
+]);
+export type ProductId = z.infer<typeof productIdSchema>;
+
+export const receiptSchema = z.object({
+  store: z.enum(['app-store', 'play-store']),
+  productId: productIdSchema,
+  /** StoreKit's signed transaction, or Play's purchase token. */
+  token: z.string().min(1).max(20_000),
+});
+export type Receipt = z.infer<typeof receiptSchema>;

@@ -1,0 +1,3 @@
+export interface Mailer {
+  send(message: { to: string; subject: string; text: string; html: string }): Promise<void>;
+}

@@ -1,0 +1,4 @@
+/** Turns one measured moment into posts. */
+export interface Curator {
+  readonly usesModel: boolean;
+}

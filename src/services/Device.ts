@@ -1,0 +1,12 @@
+export type HapticKind = 'selection' | 'success';
+
+export interface Device {
+  /** Returns the SHA-256 digest of an identifier that survives a reinstall. */
+  getDeviceHash(): Promise<string>;
+  /** Opens the system's settings page for the app. */
+  openSettings(): Promise<void>;
+  openUrl(url: string): Promise<void>;
+  playHaptic(kind: HapticKind): void;
+  /** Calls `onChange` when the app enters or leaves the foreground. */
+  subscribeToForeground(onChange: (isForeground: boolean) => void): () => void;
+}

@@ -1,0 +1,5 @@
+export interface Sharing {
+  copyText(text: string): void;
+  /** Opens the share sheet with `FileStore` files and no text. */
+  shareFiles(paths: string[]): Promise<'shared' | 'cancelled'>;
+}
