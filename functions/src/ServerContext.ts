@@ -1,3 +1,4 @@
+import type { IncomingMessage } from 'node:http';
 import type { LocalDate } from '@domain/localDate';
 import type { Auth } from 'firebase-admin/auth';
 import type { Firestore } from 'firebase-admin/firestore';
@@ -19,6 +20,8 @@ export interface ServerDependencies {
   isModelConfigured: boolean;
   /** HMAC key for sign-in codes, e-mail addresses and caller addresses. */
   hashKey: string;
+  /** Returns the address that rate limits count a request against. */
+  readCallerAddress(request: IncomingMessage): string;
 }
 
 export interface ServerContext extends ServerDependencies {
