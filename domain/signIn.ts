@@ -1,0 +1,2 @@
+export const CODE_LIFETIME_MINUTES = 10;
+export const ADDRESS_LOCK_MINUTES = 15;
