@@ -26,8 +26,8 @@ const PORTUGAL = 'Europe/Lisbon';
 const LISBON = definePlace(38.7139, -9.1394, PORTUGAL, ['skyline', 'fields', 'beach']);
 const SINTRA = definePlace(38.7975, -9.3904, PORTUGAL, ['forest', 'fields', 'ridges', 'lake']);
 const CASCAIS = definePlace(38.6968, -9.4215, PORTUGAL, ['coast', 'beach']);
-const LAGOS = definePlace(37.102, -8.6742, PORTUGAL, ['coast', 'beach', 'canyon', 'dunes']);
-const EVORA = definePlace(38.5714, -7.9135, PORTUGAL, ['fields', 'desert', 'forest']);
+const LAGOS = definePlace(37.102, -8.6742, PORTUGAL, ['coast', 'beach', 'canyon', 'fields']);
+const EVORA = definePlace(38.5714, -7.9135, PORTUGAL, ['fields', 'lake', 'forest']);
 const MANTEIGAS = definePlace(40.4028, -7.5398, PORTUGAL, ['ridges', 'lake', 'forest', 'canyon']);
 const PORTO = definePlace(41.1456, -8.6109, PORTUGAL, ['skyline', 'coast', 'fields']);
 const ZERMATT = definePlace(46.0207, 7.7491, 'Europe/Zurich', ['ridges', 'forest', 'lake']);
@@ -56,14 +56,14 @@ export const ITINERARY: PlannedMoment[] = [
   ),
 
   defineMoment(143, 17, MOAB, 5),
-  defineMoment(142, 8, MOAB, 4, ['retake']),
+  defineMoment(142, 16, MOAB, 4, ['retake']),
   defineMoment(141, 15, PAGE, 5),
 
   defineMoment(61, 11, INTERLAKEN, 5),
   defineMoment(60, 8, ZERMATT, 5, ['blurred']),
   defineMoment(59, 16, ZERMATT, 4),
 
-  defineMoment(12, 17, PORTO, 4, ['dark']),
+  defineMoment(12, 18, PORTO, 4, ['dark']),
   defineMoment(10, 9, MANTEIGAS, 6, ['retake', 'blurred']),
   defineMoment(8, 20, LISBON, 1, ['screenshot']),
   defineMoment(6, 12, EVORA, 4, ['copy', 'receipt']),

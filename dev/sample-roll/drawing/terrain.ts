@@ -71,7 +71,11 @@ function drawPeak(canvas: Canvas, summit: Vertex, baseY: number, sunX: number): 
   const shadedSlope = createSlope(1.3, 0.09).reverse();
   const outline = formatPolyline([...shadedSlope, ...createSlope(-1.3, 0.09)]);
   const shadow = formatPolyline([...shadedSlope, ...createSlope(canvas.getRandom(0, 0.3), 0.2)]);
-  const snowLine = createProfile(canvas, { baseY: y + rise * 0.36, amplitude: 11, roughness: 1 });
+  const snowLine = createProfile(canvas, {
+    baseY: y + rise * 0.36,
+    amplitude: 22,
+    roughness: 0.78,
+  });
   const gullies = range(46).map(() => {
     const descent = rise * canvas.getRandom(0.1, 0.8);
     const slant = canvas.getRandom(-1, 1);

@@ -18,12 +18,11 @@ interface Rock {
 /** Draws a mesa or cliff: a flat top, a fissured wall and a scree slope. */
 export function drawRock(canvas: Canvas, { base: [x, y], radius, height, proximity }: Rock): void {
   const traceWall = (side: number) =>
-    range(15).flatMap((step): Vertex[] => {
+    range(15).map((step): Vertex => {
       const descent = step / 14;
       const reach =
         radius + height * (0.42 * descent ** 3 + 0.08 * descent + canvas.getRandom(0, 0.03));
-      const ledgeY = y - height * (1 - descent);
-      return [[x + side * reach, ledgeY]];
+      return [x + side * reach, y - height * (1 - descent)];
     });
   const outline = formatPolyline([...traceWall(-1).reverse(), ...traceWall(1)]);
   const color = canvas.getLandColor(proximity);
@@ -94,7 +93,8 @@ export function drawCanyon(canvas: Canvas): void {
     }
   }
   drawSubject(canvas, 'canoe', [riverX, canvas.height * 0.88], 1.1);
-  drawSubject(canvas, 'balloon', [canvas.getRandomX(0.3, 0.7), horizonY * 0.62], 1);
+  const balloonX = sunX + (sunX < canvas.width / 2 ? 280 : -280);
+  drawSubject(canvas, 'balloon', [balloonX, horizonY * 0.62], 1);
 }
 
 export function drawDunes(canvas: Canvas): void {

@@ -63,7 +63,7 @@ export function drawBeach(canvas: Canvas): void {
     const islands = createProfile(canvas, { baseY: horizonY - 10, amplitude: 50, roughness: 0.45 });
     drawLand(canvas, islands, 0.3);
   });
-  drawSubject(canvas, 'sailboat', [canvas.getRandomX(0.3, 0.7), horizonY + 70], 0.9);
+  drawSubject(canvas, 'sailboat', [sunX, horizonY + 70], 0.9);
   const ground = drawForeground(canvas);
   const groveX = sunX > canvas.width / 2 ? 0.08 : 0.62;
   for (const index of range(3)) {
