@@ -4,6 +4,7 @@ import { noop } from 'es-toolkit';
 import type { Purchase } from '@/services/Billing';
 import type { Account } from '@/systems/account/createAccount';
 import type { SessionScope } from '@/systems/session/SessionScope';
+import { disposeOnAbort } from '@/utils/disposeOnAbort';
 import { type Redemption, redeemPurchase } from './redeemPurchase';
 
 type Catalog =
@@ -78,7 +79,7 @@ export async function createPurchases(
     // A store failure here needs no message: the next trigger retries.
     if (canRedeem$.get()) redeemOutstandingPurchases().catch(noop);
   });
-  scope.signal.addEventListener('abort', stopObserving);
+  disposeOnAbort(scope.signal, stopObserving);
 
   return {
     catalog$,
