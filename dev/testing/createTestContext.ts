@@ -62,6 +62,7 @@ export function createTestContext(overrides: Partial<ServerDependencies> = {}): 
       return createCuratorLoader(null)(request);
     },
     isModelConfigured: false,
+    mediaUrl: 'http://127.0.0.1/media',
     hashKey: 'test-hash-key',
     readCallerAddress,
     callerAddress: '127.0.0.1',

@@ -20,6 +20,8 @@ export interface ServerDependencies {
   isModelConfigured: boolean;
   /** HMAC key for sign-in codes, e-mail addresses and caller addresses. */
   hashKey: string;
+  /** The public address of the `media` function, without a trailing slash. */
+  mediaUrl: string;
   /** Returns the address that rate limits count a request against. */
   readCallerAddress(request: IncomingMessage): string;
 }

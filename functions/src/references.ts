@@ -1,11 +1,13 @@
-import type { Asset } from '@domain/asset';
+import type { Coordinates } from '@domain/coordinates';
 import type { CreditEntry } from '@domain/creditEntry';
-import type { Job } from '@domain/job';
 import type { Moment, Post } from '@domain/post';
 import type { Rule } from '@domain/rule';
 import type { User } from '@domain/user';
 import type { CollectionReference, DocumentReference, Firestore } from 'firebase-admin/firestore';
 import type { ImageAnalysis } from './curation/analysis/ImageAnalysis';
+import type { LearningProfile } from './curation/learning/LearningProfile';
+import type { DayState, Registration, StoredAsset, StoredJob } from './jobs/documents';
+import type { AppliedChange, Decision } from './posts/documents';
 
 /** Returns typed references to the documents under `users/{userId}`. */
 export function getUserReferences(db: Firestore, userId: string) {
@@ -13,13 +15,20 @@ export function getUserReferences(db: Firestore, userId: string) {
   const getCollection = <Data>(name: string) => user.collection(name) as CollectionReference<Data>;
   return {
     user,
-    assets: getCollection<Asset>('assets'),
+    assets: getCollection<StoredAsset>('assets'),
     /** Keyed by asset id. Separate from `assets` so that phones do not download measurements. */
     analyses: getCollection<ImageAnalysis>('analyses'),
+    appliedChanges: getCollection<AppliedChange>('appliedChanges'),
     creditEntries: getCollection<CreditEntry>('creditEntries'),
-    jobs: getCollection<Job>('jobs'),
+    /** Keyed by date. */
+    days: getCollection<DayState>('days'),
+    decisions: getCollection<Decision>('decisions'),
+    jobs: getCollection<StoredJob>('jobs'),
     moments: getCollection<Moment>('moments'),
     posts: getCollection<Post>('posts'),
+    registrations: getCollection<Registration>('registrations'),
     rules: getCollection<Rule>('rules'),
+    profile: getCollection<LearningProfile>('learning').doc('profile'),
+    home: getCollection<{ location: Coordinates | null }>('learning').doc('home'),
   };
 }

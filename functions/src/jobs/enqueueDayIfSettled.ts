@@ -1,7 +1,10 @@
 import type { LocalDate } from '@domain/localDate';
+import { chunk, uniq } from 'es-toolkit';
 import { getUserReferences } from '../references';
 import type { ServerContext } from '../ServerContext';
 import { AWAITED_UPLOAD_STATES } from './assetStatus';
+
+const PARALLEL_DAY_COUNT = 20;
 
 /**
  * Enqueues the curation of `date` unless a job still awaits one of its uploads. Call it after the
@@ -21,4 +24,14 @@ export async function enqueueDayIfSettled(
     .limit(1)
     .get();
   if (awaitedAssets.empty) await context.enqueueTask({ type: 'curateDay', userId, date });
+}
+
+export async function enqueueSettledDays(
+  context: ServerContext,
+  userId: string,
+  dates: LocalDate[]
+): Promise<void> {
+  for (const batch of chunk(uniq(dates), PARALLEL_DAY_COUNT)) {
+    await Promise.all(batch.map((date) => enqueueDayIfSettled(context, userId, date)));
+  }
 }

@@ -1,0 +1,91 @@
+import type { LocalDate } from '@domain/localDate';
+import { isEqual } from 'es-toolkit';
+import { logger } from 'firebase-functions';
+import { planDay } from '../curation/planDay';
+import { readAll, readFields } from '../queries';
+import { getUserReferences } from '../references';
+import type { ServerContext } from '../ServerContext';
+import { commitPlan } from './commitPlan';
+import { acquireLease, type DayLease, releaseLease } from './dayLease';
+import { endJob } from './endJob';
+import { markJobsCurating, recordDayDone } from './jobProgress';
+import { loadCurationInput } from './loadCurationInput';
+import { type DayInput, getPayingJobs, isEdited, readDay } from './readDay';
+
+export const MAX_DAY_ATTEMPT_COUNT = 3;
+const RECENT_CAPTION_COUNT = 40;
+
+/**
+ * Brings one day's moments and posts up to date with its assets. Idempotent. Rejects so that the
+ * queue retries it, until the last attempt, which fails the jobs that wait for the day.
+ */
+export async function curateDay(context: ServerContext, userId: string, date: LocalDate) {
+  const lease = await acquireLease(context, userId, date);
+  if (!lease) return;
+  const { attemptCount } = lease.day;
+
+  let input: DayInput;
+  let needsRerun: boolean;
+  try {
+    // A run that timed out or ran out of memory never reached the catch block.
+    if (attemptCount > MAX_DAY_ATTEMPT_COUNT) throw new Error('Earlier attempts were interrupted.');
+    input = await readDay(context, lease.user, date);
+    needsRerun = await (hasChanged(lease, input)
+      ? planAndCommit(context, lease, input)
+      : releaseLease(context, lease));
+  } catch (error) {
+    if (attemptCount < MAX_DAY_ATTEMPT_COUNT) {
+      await releaseLease(context, lease, async () => ({ attemptCount }));
+      throw error;
+    }
+    logger.error('curateDay failed on its last attempt.', { userId, error: String(error) });
+    return failDay(context, lease);
+  }
+
+  if (needsRerun) await context.enqueueTask({ type: 'curateDay', userId, date });
+  else await recordDayDone(context, userId, input);
+}
+
+function hasChanged({ day: { lastPlan } }: DayLease, { curatableAssets, rules }: DayInput) {
+  if (!lastPlan) return curatableAssets.length > 0;
+  return (
+    curatableAssets.length !== lastPlan.assetCount ||
+    curatableAssets.some((asset) => !asset.isCurated || isEdited(asset)) ||
+    !isEqual(rules, lastPlan.rules)
+  );
+}
+
+/** Returns true if the day must run again. */
+async function planAndCommit(context: ServerContext, lease: DayLease, input: DayInput) {
+  const { date, curatableAssets, rules } = input;
+  const { posts } = getUserReferences(context.db, lease.user.id);
+  const [curationInput, existingPosts, recentPosts] = await Promise.all([
+    loadCurationInput(context, lease.user, curatableAssets),
+    readAll(posts.where('date', '==', date)),
+    readFields(posts.orderBy('createdAt', 'desc').limit(RECENT_CAPTION_COUNT), ['date', 'caption']),
+    markJobsCurating(context, lease.user.id, input.jobs),
+  ]);
+  const editedAssets = curationInput.assets.filter(isEdited);
+  // New rules invalidate every earlier judgement, as an edit does for one asset.
+  const staleAssets = isEqual(rules, lease.day.lastPlan?.rules) ? editedAssets : curatableAssets;
+
+  const plan = await planDay({
+    ...curationInput,
+    date,
+    rules,
+    existingPosts,
+    editedAssetIds: staleAssets.map(({ id }) => id),
+    usedCaptions: recentPosts.filter((post) => post.date !== date).map((post) => post.caption),
+  });
+  return commitPlan(context, lease, { input, plan, existingPosts, editedAssets });
+}
+
+async function failDay(context: ServerContext, lease: DayLease): Promise<void> {
+  const { user, day } = lease;
+  for (const job of getPayingJobs(await readDay(context, user, day.date))) {
+    await endJob(context, user.id, job.id, 'failed');
+  }
+  if (await releaseLease(context, lease)) {
+    await context.enqueueTask({ type: 'curateDay', userId: user.id, date: day.date });
+  }
+}

@@ -1,0 +1,14 @@
+import type { ApiInput } from '@domain/api';
+import { isSubscribed } from '@domain/user';
+import { readActiveUser } from '../api/readActiveUser';
+import { getUserReferences } from '../references';
+import type { UserContext } from '../ServerContext';
+import { recurateLiveDays } from './recurateLiveDays';
+
+/** A former subscriber can still delete their own text, but that re-curates nothing. */
+export async function deleteRule(context: UserContext, { id }: ApiInput<'deleteRule'>) {
+  const user = await readActiveUser(context, context.userId);
+  await getUserReferences(context.db, user.id).rules.doc(id).delete();
+  if (isSubscribed(user.entitlement, context.getNow())) await recurateLiveDays(context);
+  return null;
+}
