@@ -10,7 +10,9 @@ export interface ImageAnalysis {
   sharpness: number;
   /** Mean luminance, from 0 to 1. */
   brightness: number;
+  /** Deviation of luminance, from 0 to 1. A typical photo has 0.45. */
   contrast: number;
+  /** From 0 (gray) to 1. A typical photo has 0.35; above 0.6 is vivid. */
   colorfulness: number;
   /** From -1 (blue) to 1 (orange). */
   warmth: number;
@@ -27,7 +29,7 @@ export interface ImageAnalysis {
   rowSaliency: number[];
   /** True for a receipt, a printed page or a similar sheet of text. */
   isDocument: boolean;
-  /** Base64 descriptor for `similarity.ts`. */
+  /** Base64 thumbnail; see `signature.ts`. */
   signature: string;
 }
 

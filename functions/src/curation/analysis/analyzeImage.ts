@@ -4,23 +4,28 @@ import type { ImageAnalysis } from './ImageAnalysis';
 import { measureColor } from './measureColor';
 import { measureSaliency } from './measureSaliency';
 import { measureSharpness } from './measureSharpness';
-import { getQuantile } from './plane';
+import { getMean, measureEdgeStrength } from './plane';
+import { scoreQuality } from './scoreQuality';
 import { encodeSignature } from './signature';
+
+/** Mean edge strength of an image filled with foliage or gravel. */
+const MAX_EDGE_STRENGTH = 40;
 
 /** Measures one photo or keyframe. Rejects when `jpeg` is undecodable or truncated. */
 export async function analyzeImage(jpeg: Buffer): Promise<ImageAnalysis> {
-  const { size, luminance, thumbnail } = await decodeImage(jpeg);
-  const sharpness = measureSharpness(luminance);
-  const color = measureColor(thumbnail);
-  const exposure = getQuantile(thumbnail.luminance.values, 0.995) / 160;
+  const image = await decodeImage(jpeg);
+  const { size, luminance, thumbnail } = image;
+  const sharpnessRatio = measureSharpness(luminance);
+  const edgeStrength = measureEdgeStrength(luminance, thumbnail.luminance);
   return {
-    ...size,
-    ...color,
-    ...measureSaliency(thumbnail),
-    qualityScore: Math.min(Math.sqrt(sharpness) * 0.8, exposure),
-    sharpness,
-    detail: color.contrast,
-    isDocument: detectDocument(luminance),
+    width: size.width,
+    height: size.height,
+    qualityScore: scoreQuality(sharpnessRatio, thumbnail.luminance),
+    sharpness: Math.tanh(sharpnessRatio),
+    detail: Math.min(1, getMean(edgeStrength.values) / MAX_EDGE_STRENGTH),
+    ...measureColor(thumbnail),
+    ...measureSaliency(thumbnail, edgeStrength),
+    isDocument: detectDocument(image),
     signature: encodeSignature(thumbnail),
   };
 }

@@ -1,71 +1,84 @@
+import type { Size } from '@domain/crop';
 import { sum } from 'es-toolkit';
 import type { Thumbnail } from './decodeImage';
-import { createPlane, getMean, getValue, type Plane, resizePlane } from './plane';
+import { measureBarrierDistance } from './measureBarrierDistance';
+import { blurPlane, createPlane, getMean, getValue, type Plane, resizePlane } from './plane';
 
 const PROFILE_LENGTH = 32;
-const SCAN_COUNT = 3;
-const CENTER_PRIOR_SIGMA = 0.3;
+/** Standard deviations of the two center priors, as fractions of the image. */
+const POSITION_PRIOR_SIGMA = 0.6;
+const COLOR_PRIOR_SIGMA = 0.25;
+const LUMINANCE_BIN_WIDTH = 43;
+const CHROMA_BIN_WIDTH = 16;
+/** Added to a color's pixel count, so that a few stray pixels do not count as a subject. */
+const COLOR_PSEUDOCOUNT = 3;
 
-export function measureSaliency(thumbnail: Thumbnail) {
-  const saliency = createSaliencyMap(thumbnail);
+/** Locates the subject. `edgeStrength` has the size of `thumbnail`. */
+export function measureSaliency(thumbnail: Thumbnail, edgeStrength: Plane) {
+  const saliency = createSaliencyMap(thumbnail, edgeStrength);
   const columnSaliency = normalizeProfile(
     resizePlane(saliency, { width: PROFILE_LENGTH, height: 1 })
   );
   const rowSaliency = normalizeProfile(resizePlane(saliency, { width: 1, height: PROFILE_LENGTH }));
-  const threshold = 1.5 * getMean(saliency.values);
+  const meanSaliency = getMean(saliency.values);
   return {
     columnSaliency,
     rowSaliency,
     subjectCenter: { x: getCentroid(columnSaliency), y: getCentroid(rowSaliency) },
-    subjectArea:
-      saliency.values.filter((value) => value > threshold).length / saliency.values.length,
+    subjectArea: getMean(saliency.values.map((value) => (value > meanSaliency ? 1 : 0))),
   };
 }
 
-function createSaliencyMap({ luminance, redGreen, yellowBlue }: Thumbnail): Plane {
-  const distances = [luminance, redGreen, yellowBlue].map(measureBarrierDistance);
-  return createPlane(luminance, (x, y) => {
-    const distance = sum(distances.map((plane) => getValue(plane, x, y)));
-    const radius = Math.hypot(
-      (x + 0.5) / luminance.width - 0.5,
-      (y + 0.5) / luminance.height - 0.5
+/** A subject is cut off from the border, has colors of its own, and is in focus. */
+function createSaliencyMap(thumbnail: Thumbnail, edgeStrength: Plane): Plane {
+  const luminanceBarrier = measureBarrierDistance(thumbnail.luminance);
+  const redGreenBarrier = measureBarrierDistance(thumbnail.redGreen);
+  const yellowBlueBarrier = measureBarrierDistance(thumbnail.yellowBlue);
+  const colorCentrality = measureColorCentrality(thumbnail);
+  const focus = blurPlane(edgeStrength, 2);
+  const positionPrior = createCenterPrior(edgeStrength, POSITION_PRIOR_SIGMA);
+  return createPlane(edgeStrength, (x, y) => {
+    const chromaBarrier = getValue(redGreenBarrier, x, y) + getValue(yellowBlueBarrier, x, y);
+    const barrier = getValue(luminanceBarrier, x, y) + 2 * chromaBarrier;
+    // The added ones keep the map positive, so a blank image has a centered subject.
+    return (
+      (1 + barrier) *
+      (1 + getValue(focus, x, y)) ** 0.5 *
+      getValue(colorCentrality, x, y) ** 2 *
+      getValue(positionPrior, x, y)
     );
-    return (1 + distance ** 2) * Math.exp(-(radius ** 2) / (2 * CENTER_PRIOR_SIGMA ** 2));
   });
 }
 
-/**
- * Minimum barrier distance by raster scans: for each pixel, the smallest range of values on any
- * path to the border. Background connects to the border through similar values; a subject does not.
- */
-export function measureBarrierDistance(plane: Plane): Plane {
-  const { width, height, values } = plane;
-  const isBorder = (x: number, y: number) =>
-    x === 0 || y === 0 || x === width - 1 || y === height - 1;
-  const distances = createPlane(plane, (x, y) => (isBorder(x, y) ? 0 : Infinity)).values;
-  const pathMaxima = values.slice();
-  const pathMinima = values.slice();
-  const { min, max } = Math;
+/** For each pixel, how central the pixels of its color are on average. */
+function measureColorCentrality({ luminance, redGreen, yellowBlue }: Thumbnail): Plane {
+  const prior = createCenterPrior(luminance, COLOR_PRIOR_SIGMA);
+  const bins = new Map<number, { weight: number; pixelCount: number }>();
+  const { floor, round } = Math;
+  const pixelBins = Array.from(luminance.values, (value, index) => {
+    const key =
+      floor(value / LUMINANCE_BIN_WIDTH) * 10_000 +
+      round((redGreen.values[index] ?? 0) / CHROMA_BIN_WIDTH) * 100 +
+      round((yellowBlue.values[index] ?? 0) / CHROMA_BIN_WIDTH);
+    const bin = bins.get(key) ?? { weight: 0, pixelCount: COLOR_PSEUDOCOUNT };
+    bin.weight += prior.values[index] ?? 0;
+    bin.pixelCount++;
+    bins.set(key, bin);
+    return bin;
+  });
+  return {
+    ...luminance,
+    values: new Float32Array(pixelBins.map((bin) => bin.weight / bin.pixelCount)),
+  };
+}
 
-  function extendPath(index: number, neighborIndex: number) {
-    const value = values[index] ?? 0;
-    const maximum = max(pathMaxima[neighborIndex] ?? value, value);
-    const minimum = min(pathMinima[neighborIndex] ?? value, value);
-    if (maximum - minimum >= (distances[index] ?? 0)) return;
-    distances[index] = maximum - minimum;
-    pathMaxima[index] = maximum;
-    pathMinima[index] = minimum;
-  }
-
-  for (let scanIndex = 0; scanIndex < SCAN_COUNT; scanIndex++) {
-    const step = scanIndex % 2 === 0 ? 1 : -1;
-    for (let offset = width; offset < values.length - width; offset++) {
-      const index = step === 1 ? offset : values.length - 1 - offset;
-      extendPath(index, index - step);
-      extendPath(index, index - step * width);
-    }
-  }
-  return { width, height, values: distances };
+function createCenterPrior(size: Size, sigma: number): Plane {
+  const { exp } = Math;
+  return createPlane(size, (x, y) => {
+    const squaredRadius =
+      ((x + 0.5) / size.width - 0.5) ** 2 + ((y + 0.5) / size.height - 0.5) ** 2;
+    return exp(-squaredRadius / (2 * sigma ** 2));
+  });
 }
 
 function normalizeProfile({ values }: Plane): number[] {

@@ -1,15 +1,18 @@
 import type { Size } from '@domain/crop';
+import { range } from 'es-toolkit';
+
+const { abs } = Math;
 
 /** One channel of an image, row by row. */
 export interface Plane extends Size {
   values: Float32Array;
 }
 
-export function createPlane(size: Size, getValue: (x: number, y: number) => number): Plane {
+export function createPlane(size: Size, computeValue: (x: number, y: number) => number): Plane {
   const { width, height } = size;
   const values = new Float32Array(width * height);
   for (let y = 0; y < height; y++) {
-    for (let x = 0; x < width; x++) values[y * width + x] = getValue(x, y);
+    for (let x = 0; x < width; x++) values[y * width + x] = computeValue(x, y);
   }
   return { width, height, values };
 }
@@ -39,7 +42,7 @@ export function resizePlane(plane: Plane, size: Size): Plane {
 }
 
 /** Returns `count` non-empty ranges that cover 0 to `length`. */
-export function splitRange(length: number, count: number): [start: number, end: number][] {
+function splitRange(length: number, count: number): [start: number, end: number][] {
   return Array.from({ length: count }, (_, index) => {
     const start = Math.floor((index * length) / count);
     return [start, Math.max(start + 1, Math.floor(((index + 1) * length) / count))];
@@ -71,4 +74,30 @@ export function getDeviation(values: Float32Array): number {
 /** `fraction` is from 0 (minimum) to 1 (maximum). Returns 0 for empty `values`. */
 export function getQuantile(values: ArrayLike<number>, fraction: number): number {
   return Float32Array.from(values).sort()[Math.round(fraction * (values.length - 1))] ?? 0;
+}
+
+/** A square of a plane, by its top left pixel. */
+export interface Tile {
+  left: number;
+  top: number;
+}
+
+/** Returns the whole tiles that lie at least `marginPx` inside the image. */
+export function listTiles({ width, height }: Size, edgePx: number, marginPx: number): Tile[] {
+  const listStarts = (length: number) => range(marginPx, length - marginPx - edgePx + 1, edgePx);
+  return listStarts(height).flatMap((top) => listStarts(width).map((left) => ({ left, top })));
+}
+
+/** Returns the mean absolute difference between neighboring pixels in each cell of `size`. */
+export function measureEdgeStrength(plane: Plane, size: Size): Plane {
+  const { width, height, values } = plane;
+  const differences = new Float32Array(values.length);
+  for (let y = 1; y < height; y++) {
+    for (let index = y * width + 1; index < (y + 1) * width; index++) {
+      const value = values[index] ?? 0;
+      differences[index] =
+        abs(value - (values[index - 1] ?? 0)) + abs(value - (values[index - width] ?? 0));
+    }
+  }
+  return resizePlane({ width, height, values: differences }, size);
 }
