@@ -8,8 +8,8 @@ const CARD = 'x="-200" y="-250" width="400" height="500" rx="56"';
 const BACK_CARD_TRANSFORMS = ['translate(-128 26) rotate(-14)', 'translate(128 26) rotate(14)'].map(
   (transform) => `${transform} scale(0.86)`
 );
-const SUN = 'cx="48" cy="-84" r="82"';
-const RIDGE = 'M-200 128L-84 8L22 118L88 62L200 160V250H-200Z';
+const SUNRISE = 'M-119 40a128 128 0 1 1 238 0Z';
+const REFLECTION = 'M-104 86H104M-62 132H62M-20 178H20';
 
 function drawBackCards(colors: string[]): string {
   const cards = BACK_CARD_TRANSFORMS.map(
@@ -22,16 +22,20 @@ function drawBackCards(colors: string[]): string {
     <g mask="url(#gap)">${cards.join('')}</g>`;
 }
 
-function drawPicture(color: string): string {
+function drawPicture(background: string, foreground: string): string {
   return `
-    <clipPath id="picture"><rect x="-172" y="-222" width="344" height="444" rx="30"/></clipPath>
-    <g fill="${color}" clip-path="url(#picture)"><circle ${SUN}/><path d="${RIDGE}"/></g>`;
+    <rect x="-174" y="-224" width="348" height="448" rx="32" fill="${background}"/>
+    <g transform="translate(0 -24)" fill="${foreground}">
+      <path d="${SUNRISE}"/>
+      <path d="${REFLECTION}" stroke="${foreground}" stroke-width="24" stroke-linecap="round"/>
+    </g>`;
 }
 
 const MARKS = {
-  color: `${drawBackCards(['#b5651d', '#e08a24'])}<rect ${CARD} fill="${AMBER}"/>${drawPicture(INK)}`,
+  color: `${drawBackCards(['#c9741f', '#e8922a'])}
+    <rect ${CARD} fill="${AMBER}"/>${drawPicture(INK, AMBER)}`,
   white: `${drawBackCards(['#fff', '#fff'])}
-    <mask id="cutout"><rect ${CARD} fill="#fff"/>${drawPicture('#000')}</mask>
+    <mask id="cutout"><rect ${CARD} fill="#fff"/>${drawPicture('#000', '#fff')}</mask>
     <rect ${CARD} fill="#fff" mask="url(#cutout)"/>`,
 };
 

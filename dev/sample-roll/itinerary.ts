@@ -24,10 +24,10 @@ function definePlace(lat: number, lng: number, timeZone: string, scenes: SceneNa
 
 const PORTUGAL = 'Europe/Lisbon';
 const LISBON = definePlace(38.7139, -9.1394, PORTUGAL, ['skyline', 'fields', 'beach']);
-const SINTRA = definePlace(38.7975, -9.3904, PORTUGAL, ['forest', 'fields', 'ridges', 'lake']);
+const SINTRA = definePlace(38.7975, -9.3904, PORTUGAL, ['lake', 'forest', 'fields', 'ridges']);
 const CASCAIS = definePlace(38.6968, -9.4215, PORTUGAL, ['coast', 'beach']);
 const LAGOS = definePlace(37.102, -8.6742, PORTUGAL, ['coast', 'beach', 'canyon', 'fields']);
-const EVORA = definePlace(38.5714, -7.9135, PORTUGAL, ['fields', 'lake', 'forest']);
+const EVORA = definePlace(38.5714, -7.9135, PORTUGAL, ['fields', 'lake', 'forest', 'ridges']);
 const MANTEIGAS = definePlace(40.4028, -7.5398, PORTUGAL, ['ridges', 'lake', 'forest', 'canyon']);
 const PORTO = definePlace(41.1456, -8.6109, PORTUGAL, ['skyline', 'coast', 'fields']);
 const ZERMATT = definePlace(46.0207, 7.7491, 'Europe/Zurich', ['ridges', 'forest', 'lake']);

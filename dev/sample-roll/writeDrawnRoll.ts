@@ -69,7 +69,7 @@ async function writeMoment(
       photo = await drawScene({
         ...(number % 3 === 0 ? LANDSCAPE_SIZE : PORTRAIT_SIZE),
         seed: number,
-        scene: getCyclicItem(place.scenes, photoIndex),
+        scene: getCyclicItem(place.scenes, photoIndex + daysAgo),
         palette: getCyclicItem(getPaletteNames(startHour), photoIndex + daysAgo - 1),
       });
     } else if (kind !== 'copy') {
