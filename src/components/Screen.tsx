@@ -1,0 +1,12 @@
+import type { PropsWithChildren } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+/** The root of a screen, clear of the status bar. */
+export function Screen({ children }: PropsWithChildren) {
+  return (
+    <View className="flex-1 bg-background" style={{ paddingTop: useSafeAreaInsets().top }}>
+      {children}
+    </View>
+  );
+}

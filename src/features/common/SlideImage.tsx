@@ -1,0 +1,36 @@
+import type { Candidate } from '@domain/post';
+import { useValue } from '@legendapp/state/react';
+import { CroppedImage } from '@/components/CroppedImage';
+import { MissingImage } from './MissingImage';
+import { useSession } from './SessionContext';
+
+interface SlideImageProps {
+  slide: Candidate;
+  /** Width over height of the parent, which must clip its children. */
+  frameRatio: number;
+  /** Omits the text of the missing state, for a thumbnail. */
+  isCompact?: boolean;
+}
+
+/** Fills its parent with a slide's crop of the local original. A video shows its poster frame. */
+export function SlideImage({ slide, frameRatio, isCompact = false }: SlideImageProps) {
+  const { library, services } = useSession();
+  const localId = useValue(() => library.getLocalId(slide.assetId));
+  const isScanComplete = useValue(() => library.scanState$.get() === 'complete');
+  if (!localId) {
+    return (
+      isScanComplete && (
+        <MissingImage key={slide.assetId} assetId={slide.assetId} hasMessage={!isCompact} />
+      )
+    );
+  }
+  return (
+    <CroppedImage
+      source={services.cameraRoll.getDisplayUri(localId)}
+      recyclingKey={slide.assetId}
+      imageSize={slide}
+      crop={slide.crop}
+      frameRatio={frameRatio}
+    />
+  );
+}
