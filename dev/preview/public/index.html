@@ -1,0 +1,15 @@
+<!DOCTYPE html>
+<html lang="en-GB">
+  <head>
+    <meta charset="utf-8">
+    <meta name="viewport" content="width=device-width, initial-scale=1">
+    <title>Dayroll preview</title>
+    <link rel="icon" href="data:,">
+    <link rel="stylesheet" href="/panel.css">
+    <link rel="stylesheet" href="/photo-grid.css">
+  </head>
+  <body>
+    <div id="root"></div>
+    <script src="/panel.js"></script>
+  </body>
+</html>
