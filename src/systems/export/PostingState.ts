@@ -24,3 +24,5 @@ export type PostingState =
   | { phase: 'exporting'; request: PostingRequest; completedCount: number; totalCount: number }
   | ({ phase: 'delivering' | 'share-cancelled' | 'confirming' } & Delivery)
   | ({ phase: 'failed'; request: PostingRequest } & PostingFailure);
+
+export type ActivePostingState = Exclude<PostingState, { phase: 'idle' }>;

@@ -2,6 +2,8 @@ import type { Post } from '@domain/post';
 import { type ObservablePrimitive, observablePrimitive } from '@legendapp/state';
 import { attemptAsync } from 'es-toolkit';
 import uuid from 'react-native-uuid';
+import { disposeOnAbort } from '@/utils/disposeOnAbort';
+import { logFailure } from '@/utils/logFailure';
 import type { Library } from '../library/createLibrary';
 import type { SessionScope } from '../session/SessionScope';
 import type { PostStore } from '../sync/createPostStore';
@@ -25,7 +27,7 @@ export interface Posting {
 
 interface PostingDependencies {
   posts: Pick<PostStore, 'getPost' | 'changeState'>;
-  library: Pick<Library, 'getLocalId'>;
+  library: Pick<Library, 'getLocalId' | 'scanState$' | 'rescan'>;
 }
 
 export async function createPosting(
@@ -35,13 +37,14 @@ export async function createPosting(
   const { cameraRoll, files, mediaProcessor, sharing } = services;
   const state$ = observablePrimitive<PostingState>({ phase: 'idle' });
   let controller = new AbortController();
-  signal.addEventListener('abort', () => controller.abort());
+  disposeOnAbort(signal, () => controller.abort());
 
   // A storage or file error in these three must not prevent posting; a later launch cleans up.
   const saveDelivery = (delivery: Delivery) =>
-    attemptAsync(() => storage.write(DELIVERY_STORAGE_NAME, delivery));
-  const removeDelivery = () => attemptAsync(() => storage.removeAll([DELIVERY_STORAGE_NAME]));
-  const removeFiles = (path: string) => attemptAsync(() => files.remove(path));
+    storage.write(DELIVERY_STORAGE_NAME, delivery).catch(logFailure('Saving the delivery'));
+  const removeDelivery = () =>
+    storage.removeAll([DELIVERY_STORAGE_NAME]).catch(logFailure('Removing the delivery'));
+  const removeFiles = (path: string) => files.remove(path).catch(logFailure('Removing exports'));
 
   /** Aborts the running operation and returns the signal of the next one. */
   function beginOperation(): AbortSignal {
@@ -55,6 +58,10 @@ export async function createPosting(
     const { phase } = state$.peek();
     if (!post || post.locked || phase === 'exporting' || phase === 'delivering') return;
     const operationSignal = beginOperation();
+    state$.set({ phase: 'exporting', request, completedCount: 0, totalCount: post.slides.length });
+    // Until the first scan completes, an asset without a `localId` may still be on the phone.
+    if (library.scanState$.peek() !== 'complete') await library.rescan();
+    if (operationSignal.aborted) return;
     const sources = post.slides.flatMap((slide) => {
       const localId = library.getLocalId(slide.assetId);
       return localId && !request.skippedSlideIds?.includes(slide.id) ? [{ slide, localId }] : [];

@@ -1,8 +1,9 @@
 import { isTransientApiError } from '@domain/apiError';
 import type { Post } from '@domain/post';
-import { batch, observe } from '@legendapp/state';
+import { batch, observable, observe } from '@legendapp/state';
 import { attemptAsync } from 'es-toolkit';
 import uuid from 'react-native-uuid';
+import { disposeOnAbort } from '@/utils/disposeOnAbort';
 import type { Account } from '../account/createAccount';
 import type { SessionScope } from '../session/SessionScope';
 import { createPersistedObservable } from '../storage/createPersistedObservable';
@@ -36,6 +37,7 @@ export async function createOutbox(
 ) {
   const { services, signal, connection$, isForeground$ } = scope;
   const entries$ = await createPersistedObservable<OutboxEntry[]>(scope, 'outbox', []);
+  const isRetrying$ = observable(false);
   let sendingEntry: OutboxEntry | undefined;
   let debouncedEntryId: string | null = null;
   let retryDelayMs = MIN_RETRY_DELAY_MS;
@@ -85,6 +87,7 @@ export async function createOutbox(
       else settleEntry(entry, reply, error);
       sendingEntry = findNextEntry(failedPostIds);
     }
+    isRetrying$.set(failedPostIds.size > 0);
     if (failedPostIds.size === 0) {
       retryDelayMs = MIN_RETRY_DELAY_MS;
       return;
@@ -126,10 +129,8 @@ export async function createOutbox(
     isForeground$.onChange(flushWithoutBackoff),
     () => clearTimeout(flushTimer),
   ];
-  signal.addEventListener('abort', () => {
-    for (const dispose of disposers) dispose();
-  });
+  for (const dispose of disposers) disposeOnAbort(signal, dispose);
   scheduleFlush(0);
 
-  return { entries$, add };
+  return { entries$, isRetrying$, add };
 }

@@ -8,23 +8,25 @@ import type { SessionScope } from '../session/SessionScope';
 import { createPersistedObservable } from '../storage/createPersistedObservable';
 import { createOutbox } from './createOutbox';
 import { createPostProjection } from './createPostProjection';
-import type { OutboxEntry } from './OutboxEntry';
+import type { OutboxEntry, RefineRequest } from './OutboxEntry';
 
 /** A reply of the server that the user has not seen yet. */
 export type SyncNotice =
   | { type: 'refined'; entry: OutboxEntry; summary: string }
   | { type: 'rejected'; entry: OutboxEntry; reason: ApiErrorReason | null };
 
+/** The user's posts and their edits. Each `get` and `is` method is reactive. */
 export interface PostStore {
   /** Newest first, with pending changes applied and without discarded posts. */
   posts$: Observable<Post[]>;
-  /** The requests that the server has not confirmed, oldest first. */
-  pendingEntries$: Observable<OutboxEntry[]>;
   pendingChangeCount$: Observable<number>;
   /** Oldest first. */
   notices$: Observable<SyncNotice[]>;
-  /** Reactive. Returns undefined for a discarded or unknown post. */
+  /** Returns undefined for a discarded or unknown post. */
   getPost(postId: string): Post | undefined;
+  getPendingRefinement(postId: string): RefineRequest | undefined;
+  /** True while the post has a pending change and the server cannot be reached. */
+  isWaitingToSync(postId: string): boolean;
   change(postId: string, change: PostChange): void;
   changeState(postId: string, state: PostState): void;
   refine(postId: string, refinement: { slideId: string; note: string }): void;
@@ -61,12 +63,19 @@ export async function createPostStore(
     )
   );
 
+  const getPendingRequests = (postId: string) =>
+    outbox.entries$.get().flatMap((entry) => (entry.postId === postId ? [entry.request] : []));
+
   return {
     posts$,
-    pendingEntries$: outbox.entries$,
     pendingChangeCount$: observable(() => outbox.entries$.get().length),
     notices$,
     getPost: (postId) => posts$.get().find((post) => post.id === postId),
+    getPendingRefinement: (postId) =>
+      getPendingRequests(postId).find((request) => request.type === 'refine'),
+    isWaitingToSync: (postId) =>
+      getPendingRequests(postId).length > 0 &&
+      (scope.connection$.get() === 'offline' || outbox.isRetrying$.get()),
     change: outbox.add,
     changeState: (postId, state) =>
       outbox.add(postId, { type: 'state', state, changedAt: scope.getNow() }),
