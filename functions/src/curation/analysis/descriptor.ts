@@ -6,7 +6,8 @@ import { decodeSignature, type Signature } from './signature';
 const LUMINANCE_BIN_COUNT = 4;
 const CHROMA_BIN_COUNT = 7;
 /** Luminance steps well above this value all count the same, so no single edge dominates. */
-const SLOPE_SOFTNESS = 10;
+const SATURATING_STEP = 10;
+const LOCAL_MEAN_RADIUS = 2;
 
 /** What two images are compared by. It is derived from the stored signature. */
 export interface Descriptor {
@@ -14,12 +15,12 @@ export interface Descriptor {
   signature: Signature;
   /** Sums to 1. */
   colorHistogram: Float32Array;
-  /** Local contrast at half the signature's size, for finding the shift between two images. */
-  layout: Plane;
+  /** Luminance minus its local mean. */
+  contrast: Plane;
+  /** The same at half the size, for finding the shift between two images quickly. */
+  coarseContrast: Plane;
   /** Horizontal luminance slope. Vertical slopes are left out: every horizon has the same one. */
   slope: Plane;
-  /** Where the edges are, whatever their direction. */
-  edges: Plane;
 }
 
 const descriptorCache = new WeakMap<ImageAnalysis, Descriptor>();
@@ -34,32 +35,28 @@ function createDescriptor(analysis: ImageAnalysis): Descriptor {
   const signature = decodeSignature(analysis.signature);
   const { luminance } = signature;
   const coarseLuminance = resizePlane(luminance, signature.redGreen);
-  const getSlopeX = (x: number, y: number) =>
-    getValue(luminance, x + 1, y) - getValue(luminance, x - 1, y);
-  const getSlopeY = (x: number, y: number) =>
-    getValue(luminance, x, y + 1) - getValue(luminance, x, y - 1);
-  const { sqrt } = Math;
-  const edges = createPlane(luminance, (x, y) =>
-    sqrt(sqrt(getSlopeX(x, y) ** 2 + getSlopeY(x, y) ** 2))
+  const slope = createPlane(
+    luminance,
+    (x, y) => getValue(luminance, x + 1, y) - getValue(luminance, x - 1, y)
   );
   return {
     aspectRatio: analysis.width / analysis.height,
     signature,
     colorHistogram: createColorHistogram({ ...signature, luminance: coarseLuminance }),
-    layout: compressRange(subtractLocalMean(coarseLuminance, 2)),
-    slope: compressRange(createPlane(luminance, getSlopeX)),
-    edges: subtractLocalMean(edges, 4),
+    contrast: compressRange(subtractLocalMean(luminance)),
+    coarseContrast: compressRange(subtractLocalMean(coarseLuminance)),
+    slope: compressRange(slope),
   };
 }
 
-function subtractLocalMean(plane: Plane, radius: number): Plane {
-  const localMean = blurPlane(plane, radius);
+function subtractLocalMean(plane: Plane): Plane {
+  const localMean = blurPlane(plane, LOCAL_MEAN_RADIUS);
   return createPlane(plane, (x, y) => getValue(plane, x, y) - getValue(localMean, x, y));
 }
 
 function compressRange(plane: Plane): Plane {
   const { abs } = Math;
-  return { ...plane, values: plane.values.map((value) => value / (abs(value) + SLOPE_SOFTNESS)) };
+  return { ...plane, values: plane.values.map((value) => value / (abs(value) + SATURATING_STEP)) };
 }
 
 /** A pixel is shared between its nearest bins, so a small exposure change moves little weight. */

@@ -18,7 +18,7 @@ const MIN_TEXT_LINE_COUNT = 3;
 const MIN_BLANK_LINE_COUNT = 2;
 /** Fractions of all tiles. */
 const MIN_PAPER_FRACTION = 0.2;
-const MIN_TEXT_FRACTION = 0.06;
+const MIN_TEXT_FRACTION = 0.07;
 
 /**
  * Detects print: thin dark strokes on a light, neutral sheet, in lines with blank space between

@@ -1,12 +1,11 @@
 import { sortBy, uniq, uniqBy } from 'es-toolkit';
 import type { ImageAnalysis } from './ImageAnalysis';
-import { getColorOverlap } from './similarity';
+import { getColorOverlap, MIN_COLOR_OVERLAP } from './similarity';
 
 /** Copies and retakes lie close together in at least one of these orders. */
 const SORT_KEYS = ['brightness', 'warmth', 'colorfulness', 'contrast'] as const;
 const NEIGHBOR_RADIUS = 16;
 const MAX_CANDIDATE_COUNT = 6;
-const MIN_COLOR_OVERLAP = 0.6;
 
 interface Entry {
   /** Position in capture order. */

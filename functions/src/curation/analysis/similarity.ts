@@ -1,8 +1,12 @@
 import { correlateBlocks, findBestShift } from './correlatePlanes';
-import { getDescriptor } from './descriptor';
+import { type Descriptor, getDescriptor } from './descriptor';
 import type { ImageAnalysis } from './ImageAnalysis';
 
-/** In layout pixels: a quarter of the frame. */
+/** Images that share less color are not takes of one shot, and their structure is not compared. */
+export const MIN_COLOR_OVERLAP = 0.6;
+/** What chance alone gives two unrelated photos. */
+const UNRELATED_STRUCTURE_MATCH = 0.2;
+/** In pixels of `coarseContrast`: a quarter of the frame. */
 const MAX_SHIFT = 4;
 /** Signature levels by which compression and resizing alone change a value. */
 const MAX_COPY_DIFFERENCE = 4;
@@ -15,22 +19,25 @@ const { abs, min } = Math;
  */
 export function getSimilarity(a: ImageAnalysis, b: ImageAnalysis): number {
   if (a.signature === b.signature) return 1;
-  const first = getDescriptor(a);
-  const second = getDescriptor(b);
-  const coarseShift = findBestShift(first.layout, second.layout, { x: 0, y: 0 }, MAX_SHIFT);
-  const scale = first.edges.width / first.layout.width;
-  const shift = findBestShift(
-    first.edges,
-    second.edges,
-    { x: coarseShift.x * scale, y: coarseShift.y * scale },
-    1
-  );
-  const slopeMatch = correlateBlocks(first.slope, second.slope, shift);
-  const edgeMatch = correlateBlocks(first.edges, second.edges, shift);
-  return min(1, ((slopeMatch + edgeMatch) / 2) * getColorOverlap(a, b));
+  const colorOverlap = getColorOverlap(a, b);
+  const hasSameOrientation = a.width > a.height === b.width > b.height;
+  const structureMatch =
+    hasSameOrientation && colorOverlap >= MIN_COLOR_OVERLAP
+      ? matchStructure(getDescriptor(a), getDescriptor(b))
+      : UNRELATED_STRUCTURE_MATCH;
+  return min(1, structureMatch * colorOverlap);
 }
 
-/** Returns 0 to 1. It bounds `getSimilarity` from above and costs under a hundredth as much. */
+function matchStructure(a: Descriptor, b: Descriptor): number {
+  const { x, y } = findBestShift(a.coarseContrast, b.coarseContrast, { x: 0, y: 0 }, MAX_SHIFT);
+  const scale = a.contrast.width / a.coarseContrast.width;
+  const shift = findBestShift(a.contrast, b.contrast, { x: x * scale, y: y * scale }, 1);
+  return (
+    (correlateBlocks(a.contrast, b.contrast, shift) + correlateBlocks(a.slope, b.slope, shift)) / 2
+  );
+}
+
+/** Returns the intersection of the color histograms, from 0 to 1. Far cheaper than `getSimilarity`. */
 export function getColorOverlap(a: ImageAnalysis, b: ImageAnalysis): number {
   const first = getDescriptor(a).colorHistogram;
   const second = getDescriptor(b).colorHistogram;
