@@ -2,19 +2,11 @@ import { randomUUID } from 'node:crypto';
 import { mkdir, readdir, readFile, rename, rm, stat, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import type { ObjectStore } from '@functions/media/ObjectStore';
+import { ignoreMissing } from '../device/fileSystem';
 import { resolveInside } from '../device/resolveInside';
 
 /** Keys start with a user id, which never starts with a dot. */
 const PARTIAL_DIRECTORY = '.partial';
-
-async function ignoreMissing<Result>(operation: Promise<Result>): Promise<Result | null> {
-  try {
-    return await operation;
-  } catch (error) {
-    if ((error as NodeJS.ErrnoException).code === 'ENOENT') return null;
-    throw error;
-  }
-}
 
 /** Stores each object as a file. As in S3, a reader never sees a partly written object. */
 export function createDirectoryObjectStore(rootDirectory: string): ObjectStore {
