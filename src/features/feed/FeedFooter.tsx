@@ -1,0 +1,17 @@
+import { Text } from '@/components/Text';
+import { formatCount, formatNumber } from '@/utils/formatCount';
+import { useLatestLiveJob } from './useLatestLiveJob';
+
+/** The net cost of the last paid curation. */
+export function FeedFooter() {
+  const job = useLatestLiveJob();
+  if (job?.state !== 'ready' || job.creditCost === 0) return null;
+  const cost = `Your last curation cost ${formatCount(job.creditCost - job.refundedCredits, 'credit')}.`;
+  return (
+    <Text variant="caption" tone="secondary" className="px-4 pt-4 text-center">
+      {job.refundedCredits > 0
+        ? `${cost} We returned ${formatNumber(job.refundedCredits)} for shots we left out.`
+        : cost}
+    </Text>
+  );
+}

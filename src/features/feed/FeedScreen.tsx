@@ -1,0 +1,65 @@
+import type { Post } from '@domain/post';
+import { LegendList } from '@legendapp/list/react-native';
+import { useValue } from '@legendapp/state/react';
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { Screen } from '@/components/Screen';
+import { SectionTitle } from '@/components/SectionTitle';
+import { GUTTER } from '@/theme/layout';
+import { formatDay } from '@/utils/formatDate';
+import { useSession } from '../common/SessionContext';
+import { useAction } from '../common/useAction';
+import { LockedStorySheet } from '../store/LockedStorySheet';
+import { buildFeedRows, type FeedRow, isInFeed } from './buildFeedRows';
+import { CarouselCard } from './CarouselCard';
+import { FeedFooter } from './FeedFooter';
+import { FeedHeader } from './FeedHeader';
+import { StoryRow } from './StoryRow';
+
+export function FeedScreen() {
+  const { curation, library, posts } = useSession();
+  const navigation = useNavigation();
+  const refresh = useAction(library.rescan);
+  const [lockedStory, setLockedStory] = useState<Post | null>(null);
+  const feedPosts = useValue(() => {
+    const liveWindowStart = curation.liveWindowStart$.get();
+    return posts.posts$.get().filter((post) => isInFeed(post, liveWindowStart));
+  });
+
+  function openPost(post: Post) {
+    if (post.locked) setLockedStory(post);
+    else navigation.navigate('PostDetail', { postId: post.id });
+  }
+
+  function renderRow({ item: row }: { item: FeedRow }) {
+    switch (row.type) {
+      case 'day':
+        return <SectionTitle>{formatDay(row.date)}</SectionTitle>;
+      case 'carousel':
+        return <CarouselCard post={row.post} onPress={() => openPost(row.post)} />;
+      case 'stories':
+        return <StoryRow posts={row.posts} onPress={openPost} />;
+    }
+  }
+
+  return (
+    <Screen>
+      <LegendList
+        data={buildFeedRows(feedPosts)}
+        keyExtractor={(row) => row.key}
+        getItemType={(row) => row.type}
+        renderItem={renderRow}
+        recycleItems={false}
+        estimatedItemSize={240}
+        maintainVisibleContentPosition={false}
+        ListHeaderComponent={<FeedHeader postCount={feedPosts.length} />}
+        ListFooterComponent={<FeedFooter />}
+        contentContainerStyle={{ paddingHorizontal: GUTTER, paddingBottom: GUTTER }}
+        showsVerticalScrollIndicator={false}
+        refreshing={refresh.isRunning}
+        onRefresh={() => refresh.run()}
+      />
+      <LockedStorySheet post={lockedStory} onClose={() => setLockedStory(null)} />
+    </Screen>
+  );
+}

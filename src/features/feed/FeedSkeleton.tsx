@@ -1,0 +1,21 @@
+import { View } from 'react-native';
+import { Skeleton } from '@/components/Skeleton';
+import { Text } from '@/components/Text';
+
+/** The shape of the first card, with what the app is doing written where its title will be. */
+export function FeedSkeleton({ title, message }: { title: string; message: string }) {
+  return (
+    <View className="justify-end gap-1.5 p-4" style={{ aspectRatio: 0.88 }}>
+      <Skeleton className="absolute inset-0 rounded-card" />
+      <Text variant="heading" role="heading">
+        {title}
+      </Text>
+      <Text tone="secondary">{message}</Text>
+      <View className="mt-2 flex-row gap-1.5">
+        {[1, 2, 3, 4, 5].map((key) => (
+          <Skeleton key={key} className="h-[50px] w-10 rounded-md bg-raised" />
+        ))}
+      </View>
+    </View>
+  );
+}

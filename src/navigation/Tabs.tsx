@@ -1,0 +1,21 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { FeedScreen } from '@/features/feed/FeedScreen';
+import { PhotoAccessGate } from '@/features/permission/PhotoAccessGate';
+import { SettingsScreen } from '@/features/settings/SettingsScreen';
+import { StashScreen } from '@/features/stash/StashScreen';
+import type { TabRoutes } from './routes';
+import { TabBar } from './TabBar';
+
+const Tab = createBottomTabNavigator<TabRoutes>();
+
+export function Tabs() {
+  return (
+    <Tab.Navigator tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
+      <Tab.Group screenLayout={({ children }) => <PhotoAccessGate>{children}</PhotoAccessGate>}>
+        <Tab.Screen name="Feed" component={FeedScreen} />
+        <Tab.Screen name="Stash" component={StashScreen} />
+      </Tab.Group>
+      <Tab.Screen name="Settings" component={SettingsScreen} />
+    </Tab.Navigator>
+  );
+}
