@@ -20,11 +20,11 @@ export async function resolveUserId(auth: Auth, email: string): Promise<string> 
 
   if (!user.emailVerified) {
     // Whoever registered the address without proving it must lose access to the account.
+    const providersToUnlink = user.providerData.map(({ providerId }) => providerId);
+    await auth.updateUser(user.uid, { providersToUnlink });
     await auth.revokeRefreshTokens(user.uid);
-    await auth.updateUser(user.uid, {
-      emailVerified: true,
-      providersToUnlink: user.providerData.map(({ providerId }) => providerId),
-    });
+    // Unlinking a password also clears the address.
+    await auth.updateUser(user.uid, { email, emailVerified: true });
   }
   return user.uid;
 }
