@@ -19,7 +19,7 @@ export interface DayRequest extends CurationContext {
   assets: MeasuredAsset[];
   /** Every post of the day, discarded ones included. */
   existingPosts: Post[];
-  /** Assets whose image was replaced since the day was last planned. */
+  /** Curated assets to judge again, because their image or the user's rules changed. */
   editedAssetIds: string[];
   homeLocation: Coordinates | null;
   /** Captions of the user's recent posts on other days. */

@@ -1,4 +1,5 @@
 import type { AssetKind } from '@domain/asset';
+import { compact } from 'es-toolkit';
 import type { Trait, TraitWeights } from '../learning/traits';
 
 export type CaptionEdit =
@@ -92,7 +93,9 @@ export function parseNote(note: string): ParsedNote {
     appliesToAllSlides: /\b(all|every\w*|whole|overall|throughout)\b/.test(slideText),
     slideCountDirection: parseSlideCountDirection(slideText),
     slideCount: slideCount ? Number(slideCount[1]) : null,
-    captionEdits: clauses.filter((clause) => CAPTION_PATTERN.test(clause)).map(parseCaptionEdit),
+    captionEdits: clauses
+      .filter((clause) => CAPTION_PATTERN.test(clause))
+      .flatMap(parseCaptionEdits),
   };
 }
 
@@ -123,11 +126,14 @@ function parseSlideCountDirection(text: string): -1 | 0 | 1 {
     : 0;
 }
 
-function parseCaptionEdit(clause: string): CaptionEdit {
-  const isNegated = NEGATION_PATTERN.test(clause);
-  if (/emoji/.test(clause)) return isNegated ? 'remove-emoji' : 'add-emoji';
-  if (/hashtag/.test(clause)) return isNegated ? 'remove-hashtags' : 'add-hashtags';
-  if (/lower ?-?case/.test(clause)) return 'lower-case';
-  if (/\b(longer|too short|more (words|text))\b/.test(clause)) return 'lengthen';
-  return /\b(short(er|en)?|too long|fewer|less)\b/.test(clause) ? 'shorten' : 'rewrite';
+function parseCaptionEdits(clause: string): CaptionEdit[] {
+  const verb = NEGATION_PATTERN.test(clause) ? 'remove' : 'add';
+  const edits = compact([
+    /emoji/.test(clause) && (`${verb}-emoji` as const),
+    /hashtag/.test(clause) && (`${verb}-hashtags` as const),
+    /lower ?-?case/.test(clause) && ('lower-case' as const),
+  ]);
+  if (edits.length > 0) return edits;
+  if (/\b(longer|too short|more (words|text))\b/.test(clause)) return ['lengthen'];
+  return [/\b(short(er|en)?|too long|fewer|less)\b/.test(clause) ? 'shorten' : 'rewrite'];
 }

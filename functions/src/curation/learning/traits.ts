@@ -3,13 +3,13 @@ import type { ImageAnalysis } from '../analysis/ImageAnalysis';
 
 /** Approximate mean and standard deviation of each measurement over everyday photos. */
 const TRAIT_DISTRIBUTIONS = {
-  brightness: { mean: 0.45, deviation: 0.15 },
-  warmth: { mean: 0.05, deviation: 0.25 },
+  brightness: { mean: 0.45, deviation: 0.12 },
+  warmth: { mean: 0.05, deviation: 0.35 },
   colorfulness: { mean: 0.4, deviation: 0.2 },
-  contrast: { mean: 0.5, deviation: 0.2 },
-  sharpness: { mean: 0.6, deviation: 0.2 },
-  detail: { mean: 0.5, deviation: 0.2 },
-  subjectArea: { mean: 0.25, deviation: 0.15 },
+  contrast: { mean: 0.43, deviation: 0.12 },
+  sharpness: { mean: 0.65, deviation: 0.1 },
+  detail: { mean: 0.42, deviation: 0.18 },
+  subjectArea: { mean: 0.3, deviation: 0.08 },
 };
 const MAX_DEVIATION_COUNT = 3;
 

@@ -60,6 +60,7 @@ function listComparisons(before: Post, after: Post): Comparison[] {
   if (removed.length > 0) {
     return [{ preferred: added.length > 0 ? added : after.slides, rejected: removed, strength: 1 }];
   }
+  if (added.length > 0) return [{ preferred: added, rejected: before.slides, strength: 1 }];
   const discardChange = Number(after.state === 'discarded') - Number(before.state === 'discarded');
   const keepComparisons = after.slides.map((slide) => {
     const wasKept = before.slides.some(({ id, isKept }) => id === slide.id && isKept);

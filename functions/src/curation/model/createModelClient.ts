@@ -4,6 +4,7 @@ import {
   APICallError,
   generateText,
   NoObjectGeneratedError,
+  NoOutputGeneratedError,
   Output,
   RetryError,
   type UserContent,
@@ -15,7 +16,7 @@ import type { ModelSettings } from './ModelSettings';
 const MAX_OUTPUT_TOKENS = 6000;
 /** The SDK retries 429, 5xx and connection errors this often, and honors Retry-After. */
 const TRANSPORT_RETRY_COUNT = 2;
-/** Further attempts after a timeout or a malformed reply. */
+/** Further attempts after a malformed reply. A timeout is left to the caller's own retry. */
 const REPLY_RETRY_COUNT = 1;
 
 interface ModelRequest<Reply> {
@@ -60,7 +61,8 @@ export function createModelClient(settings: ModelSettings, timeoutMs: number): M
       return await pRetry(() => requestOnce(request), {
         retries: REPLY_RETRY_COUNT,
         minTimeout: 0,
-        shouldRetry: (error) => !RetryError.isInstance(error) && !APICallError.isInstance(error),
+        shouldRetry: (error) =>
+          NoObjectGeneratedError.isInstance(error) || NoOutputGeneratedError.isInstance(error),
       });
     } catch (error) {
       throw new ApiError('curator-unavailable', `Model request failed: ${describeError(error)}.`);

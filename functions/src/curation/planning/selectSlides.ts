@@ -1,14 +1,14 @@
 import { maxBy, sortBy } from 'es-toolkit';
-import { getSimilarity } from '../analysis/similarity';
+import { getColorOverlap } from '../analysis/similarity';
 import type { Assessment } from '../Curator';
 import { getRetention } from './cropping';
 
-const SIMILARITY_PENALTY = 0.35;
+const SIMILARITY_PENALTY = 0.4;
 /** Lets a carousel include a video although keyframes measure worse than photos. */
 const FIRST_VIDEO_BONUS = 0.15;
 const COVER_RETENTION_WEIGHT = 0.2;
 /** Above this similarity two slides are kept apart if the sequence allows it. */
-const SIMILAR_NEIGHBOR_THRESHOLD = 0.6;
+const SIMILAR_NEIGHBOR_THRESHOLD = 0.7;
 
 /** Picks `count` of `options` by score, penalizing resemblance to earlier picks. */
 export function selectVaried(options: Assessment[], count: number): Assessment[] {
@@ -57,5 +57,5 @@ function isVideo({ asset }: Assessment): boolean {
 }
 
 function comparePicks(first: Assessment, second: Assessment): number {
-  return getSimilarity(first.asset.analysis, second.asset.analysis);
+  return getColorOverlap(first.asset.analysis, second.asset.analysis);
 }

@@ -1,0 +1,55 @@
+import type { Coordinates } from '@domain/coordinates';
+import { range } from 'es-toolkit';
+import { labelPlaces } from './labelPlaces';
+
+const EIFFEL_TOWER = { lat: 48.858, lng: 2.294 };
+const NOTRE_DAME = { lat: 48.853, lng: 2.35 };
+
+function labelCentroids(...centroids: (Coordinates | null)[]) {
+  return labelPlaces(centroids.map((centroid) => ({ centroid, existingLabel: null })));
+}
+
+test.each([
+  ['Paris', 48.858, 2.294],
+  ['Rome', 41.89, 12.492],
+  ['Barcelona', 41.403, 2.174],
+  ['New York', 40.758, -73.985],
+  ['Tokyo', 35.659, 139.7],
+  ['London', 51.514, -0.098],
+  ['San Francisco', 37.808, -122.41],
+  ['Berkeley', 37.87, -122.27],
+  ['Yosemite Valley', 37.73, -119.56],
+  ['Near West Yellowstone', 44.46, -110.83],
+  ['Near Jackson', 43.66, -110.67],
+])('the label is %s at %d, %d', async (expectedLabel, lat, lng) => {
+  expect(await labelCentroids({ lat, lng })).toEqual([expectedLabel]);
+});
+
+test('a place without coordinates has no label', async () => {
+  expect(await labelCentroids(null)).toEqual([null]);
+});
+
+test('two visits to one place share its label', async () => {
+  expect(await labelCentroids(NOTRE_DAME, NOTRE_DAME)).toEqual(['Paris', 'Paris']);
+});
+
+test('a second place in one city is named by its district', async () => {
+  expect(await labelCentroids(NOTRE_DAME, EIFFEL_TOWER)).toEqual([
+    'Paris',
+    expect.stringContaining('Passy'),
+  ]);
+});
+
+test('places near one remote town never share a label', async () => {
+  const centroids = range(12).map((index) => ({ lat: 44.4 + index * 0.02, lng: -110.6 }));
+  expect(new Set(await labelCentroids(...centroids)).size).toBe(12);
+});
+
+test('a place keeps the label of its posts when an earlier place appears', async () => {
+  const [newLabel, existingLabel] = await labelPlaces([
+    { centroid: NOTRE_DAME, existingLabel: null },
+    { centroid: EIFFEL_TOWER, existingLabel: 'Paris' },
+  ]);
+  expect(existingLabel).toBe('Paris');
+  expect(newLabel).not.toBe('Paris');
+});
