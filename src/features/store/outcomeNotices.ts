@@ -22,8 +22,7 @@ export const OUTCOME_NOTICES: Partial<Record<BillingOutcome, NoticeContent>> = {
   unrecorded: {
     icon: 'time-outline',
     title: 'Your purchase is safe',
-    message:
-      'We couldn’t add it just yet. We’ll try again when you next open Dayroll, or tap Restore purchases.',
+    message: 'We couldn’t add it just yet. We’ll keep trying, so there’s no need to buy it again.',
   },
   failed: {
     ...ERROR,

@@ -1,11 +1,14 @@
 import { type ProductId, SUBSCRIPTION_PRODUCT_ID } from '@domain/products';
 import { type Observable, observable, observe } from '@legendapp/state';
-import { noop } from 'es-toolkit';
+import { delay, noop } from 'es-toolkit';
 import type { Purchase } from '@/services/Billing';
 import type { Account } from '@/systems/account/createAccount';
 import type { SessionScope } from '@/systems/session/SessionScope';
 import { disposeOnAbort } from '@/utils/disposeOnAbort';
 import { type Redemption, redeemPurchase } from './redeemPurchase';
+
+/** The stores do not announce an approval, so the app asks again after each of these delays. */
+const RECHECK_DELAYS_MS = [5000, 10_000, 30_000, 60_000, 120_000, 300_000];
 
 type Catalog =
   | { status: 'loading' | 'unavailable' }
@@ -53,14 +56,23 @@ export async function createPurchases(
     }
   }
 
+  async function recheckPurchases(): Promise<void> {
+    for (const delayMs of RECHECK_DELAYS_MS) {
+      await delay(delayMs, { signal: scope.signal });
+      await redeemOutstandingPurchases().catch(noop);
+    }
+  }
+
   async function runActivity(
     activity: ProductId | 'restore',
     run: () => Promise<BillingOutcome>
   ): Promise<BillingOutcome> {
-    if (activity$.peek() !== null) return 'cancelled';
+    if (activity$.peek() !== null) return 'busy';
     activity$.set(activity);
     try {
-      return await run();
+      const outcome = await run();
+      if (outcome === 'pending' || outcome === 'unrecorded') recheckPurchases().catch(noop);
+      return outcome;
     } catch {
       return activity === 'restore' ? 'restore-failed' : 'failed';
     } finally {
