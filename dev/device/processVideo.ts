@@ -5,7 +5,7 @@ import { readVideoMetadata, type VideoMetadata } from './readVideoMetadata';
 
 const MAX_LONG_EDGE_PX = 1920;
 const MAX_SHORT_EDGE_PX = 1080;
-/** A seek to the very end of a file yields no frame. */
+/** A seek past the last frame yields nothing, and the audio track may outlast the video track. */
 const END_MARGIN_SEC = 0.2;
 
 const TONE_MAPPING_FILTERS = [
@@ -50,7 +50,8 @@ export async function readFrame(
 ): Promise<Buffer> {
   const { file, timeSec, maxEdgePx, signal } = request;
   const video = await readVideoMetadata(file);
-  const seekSec = clamp(timeSec, 0, Math.max(0, video.durationSec - END_MARGIN_SEC));
+  const lastFrameSec = video.durationSec - video.frameDurationSec - END_MARGIN_SEC;
+  const seekSec = clamp(timeSec, 0, Math.max(0, lastFrameSec));
   const filters = getScaleFilters(fitSize(video, maxEdgePx, maxEdgePx), video);
   const options = ['-ss', seekSec.toFixed(3), '-i', file, '-vf', filters.join()];
   return runProgram('ffmpeg', [...options, ...FRAME_OPTIONS.split(' ')], signal);

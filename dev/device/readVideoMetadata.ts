@@ -12,6 +12,7 @@ const probeSchema = z.object({
     z.object({
       width: z.int(),
       height: z.int(),
+      nb_frames: z.coerce.number().default(Number.POSITIVE_INFINITY),
       color_transfer: z.string().default(''),
       side_data_list: z.array(z.object({ rotation: z.number().default(0) })).default([]),
     }),
@@ -24,6 +25,7 @@ const probeSchema = z.object({
 
 export interface VideoMetadata extends FileMetadata {
   durationSec: number;
+  frameDurationSec: number;
   isHdr: boolean;
 }
 
@@ -46,6 +48,7 @@ export async function readVideoMetadata(file: string): Promise<VideoMetadata> {
     width: isSideways ? stream.height : stream.width,
     height: isSideways ? stream.width : stream.height,
     durationSec: format.duration,
+    frameDurationSec: format.duration / stream.nb_frames,
     isScreenshot: false,
     isHdr: HDR_TRANSFER_FUNCTIONS.includes(stream.color_transfer),
   };

@@ -7,6 +7,9 @@ import { drawCanyon, drawDesert, drawDunes } from './scenes/drylands';
 import { drawFields, drawForest, drawRidges } from './scenes/highlands';
 import { drawBeach, drawCoast, drawLake, drawSkyline } from './scenes/waterside';
 
+/** Keeps two seeds that share a palette from looking like takes of one shot. */
+const HUE_STEP_DEGREES = 40;
+
 const SCENES = {
   ridges: drawRidges,
   coast: drawCoast,
@@ -44,5 +47,7 @@ export function drawScene({ seed, scene, palette, width, height }: SceneOptions)
   const canvas = new Canvas({ width, height }, colors, seed);
   draw(canvas);
   drawGrain(canvas);
-  return sharp(canvas.toSvg()).jpeg({ quality: 90 }).toBuffer();
+  const paletteCycle = palette ? 0 : Math.floor(seed / Object.keys(PALETTES).length);
+  const hue = (paletteCycle * HUE_STEP_DEGREES) % 360;
+  return sharp(canvas.toSvg()).modulate({ hue }).jpeg({ quality: 90 }).toBuffer();
 }
