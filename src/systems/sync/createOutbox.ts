@@ -1,6 +1,6 @@
 import { isTransientApiError } from '@domain/apiError';
 import type { Post } from '@domain/post';
-import { batch, observable, observe } from '@legendapp/state';
+import { observable, observe } from '@legendapp/state';
 import { attemptAsync } from 'es-toolkit';
 import uuid from 'react-native-uuid';
 import { disposeOnAbort } from '@/utils/disposeOnAbort';
@@ -20,9 +20,8 @@ interface Reply {
 
 interface OutboxDependencies {
   account: Pick<Account, 'user$'>;
-  /** Runs in the batch that removes `entry`, so observers see both updates at once. */
+  /** Runs before `entry` is removed, so that no observer sees the post without the change. */
   onConfirmed(entry: OutboxEntry, reply: Reply): void;
-  /** Runs in the batch that removes `entry`. */
   onRejected(entry: OutboxEntry, error: unknown): void;
 }
 
@@ -108,11 +107,9 @@ export async function createOutbox(
     const isSettledEntry = ({ id }: OutboxEntry) => id === entry.id;
     // During the request, a newer caption or a media deletion can remove the entry.
     if (signal.aborted || !entries$.peek().some(isSettledEntry)) return;
-    batch(() => {
-      removeEntries(isSettledEntry);
-      if (reply) onConfirmed(entry, reply);
-      else onRejected(entry, error);
-    });
+    if (reply) onConfirmed(entry, reply);
+    else onRejected(entry, error);
+    removeEntries(isSettledEntry);
   }
 
   function flushWithoutBackoff(): void {
