@@ -1,5 +1,4 @@
 import { ApiError } from '@domain/apiError';
-import { once } from 'es-toolkit';
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
 import { getFunctions } from 'firebase-admin/functions';
@@ -34,7 +33,11 @@ export function createFunctions(
   getDependencies: () => ServerDependencies,
   { taskBackoffSec = 15 } = {}
 ) {
-  const getContext = once(() => createServerContext(getDependencies()));
+  let serverContext: ServerContext | undefined;
+  function getContext(): ServerContext {
+    serverContext ??= createServerContext(getDependencies());
+    return serverContext;
+  }
 
   function createCallHandler(
     dispatch: (context: PublicContext, request: CallableRequest) => Promise<unknown>

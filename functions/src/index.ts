@@ -1,4 +1,3 @@
-import { once } from 'es-toolkit';
 import { initializeApp } from 'firebase-admin/app';
 import { setGlobalOptions } from 'firebase-functions';
 import { readCallerAddress } from './api/readCallerAddress';
@@ -10,7 +9,7 @@ import { createS3ObjectStore } from './media/createS3ObjectStore';
 import type { ServerDependencies } from './ServerContext';
 import { readSettings, SECRET_NAMES } from './settings';
 
-const getDependencies = once((): ServerDependencies => {
+function createDependencies(): ServerDependencies {
   const settings = readSettings(process.env);
   return {
     objectStore: createS3ObjectStore(settings.s3),
@@ -22,14 +21,14 @@ const getDependencies = once((): ServerDependencies => {
     mediaUrl: settings.mediaUrl,
     readCallerAddress,
   };
-});
+}
 
 // The runtime sets FUNCTION_TARGET. There, an invalid setting stops the instance from starting,
 // which fails the deploy. The CLI loads this file without it, and without settings, to list exports.
-if (process.env.FUNCTION_TARGET) getDependencies();
+if (process.env.FUNCTION_TARGET) readSettings(process.env);
 
 initializeApp();
 setGlobalOptions({ secrets: SECRET_NAMES });
 
 export const { publicApi, userApi, media, runTask, storeNotifications, maintenance } =
-  createFunctions(getDependencies);
+  createFunctions(createDependencies);

@@ -1,6 +1,6 @@
-import type { LocalDate } from '@domain/localDate';
+import { DAY_MS, type LocalDate } from '@domain/localDate';
 import { isEqual } from 'es-toolkit';
-import { logger } from 'firebase-functions';
+import * as logger from 'firebase-functions/logger';
 import { planDay } from '../curation/planDay';
 import { readAll, readFields } from '../queries';
 import { getUserReferences } from '../references';
@@ -13,6 +13,7 @@ import { loadCurationInput } from './loadCurationInput';
 import { type DayInput, getPayingJobs, isEdited, readDay } from './readDay';
 
 export const MAX_DAY_ATTEMPT_COUNT = 3;
+const FAILED_DAY_RETRY_PERIOD_MS = DAY_MS;
 const RECENT_CAPTION_COUNT = 40;
 
 /**
@@ -22,7 +23,7 @@ const RECENT_CAPTION_COUNT = 40;
 export async function curateDay(context: ServerContext, userId: string, date: LocalDate) {
   const lease = await acquireLease(context, userId, date);
   if (!lease) return;
-  const { attemptCount } = lease.day;
+  const { attemptCount, failingSince } = lease.day;
 
   let input: DayInput;
   let needsRerun: boolean;
@@ -35,7 +36,7 @@ export async function curateDay(context: ServerContext, userId: string, date: Lo
       : releaseLease(context, lease));
   } catch (error) {
     if (attemptCount < MAX_DAY_ATTEMPT_COUNT) {
-      await releaseLease(context, lease, async () => ({ attemptCount }));
+      await releaseLease(context, lease, async () => ({ attemptCount, failingSince }));
       throw error;
     }
     logger.error('curateDay failed on its last attempt.', { userId, error: String(error) });
@@ -59,6 +60,8 @@ function hasChanged({ day: { lastPlan } }: DayLease, { curatableAssets, rules }:
 async function planAndCommit(context: ServerContext, lease: DayLease, input: DayInput) {
   const { date, curatableAssets, rules } = input;
   const { posts } = getUserReferences(context.db, lease.user.id);
+  if (curatableAssets.length === 0) return clearDay(context, lease, input);
+
   const [curationInput, existingPosts, recentPosts] = await Promise.all([
     loadCurationInput(context, lease.user, curatableAssets),
     readAll(posts.where('date', '==', date)),
@@ -80,12 +83,26 @@ async function planAndCommit(context: ServerContext, lease: DayLease, input: Day
   return commitPlan(context, lease, { input, plan, existingPosts, editedAssets });
 }
 
+/** Cleans up after a failed job. It loads no curator, since an outage may be why the job failed. */
+async function clearDay(context: ServerContext, lease: DayLease, input: DayInput) {
+  const { posts } = getUserReferences(context.db, lease.user.id);
+  const existingPosts = await readAll(posts.where('date', '==', input.date));
+  const removedPostIds = existingPosts.filter((post) => !post.isTouched).map(({ id }) => id);
+  const plan = { moments: [], posts: [], removedPostIds, assetResults: [] };
+  return commitPlan(context, lease, { input, plan, existingPosts, editedAssets: [] });
+}
+
 async function failDay(context: ServerContext, lease: DayLease): Promise<void> {
   const { user, day } = lease;
   for (const job of getPayingJobs(await readDay(context, user, day.date))) {
     await endJob(context, user.id, job.id, 'failed');
   }
-  if (await releaseLease(context, lease)) {
+  // Work that no job pays for (new rules, an edit, a failed job's assets) is left to maintenance.
+  const now = context.getNow();
+  const failingSince = day.failingSince ?? now;
+  const shouldRetry = day.lastPlan !== null && now - failingSince < FAILED_DAY_RETRY_PERIOD_MS;
+  const retry = shouldRetry ? { failingSince, leaseExpiresAt: now } : {};
+  if (await releaseLease(context, lease, async () => retry)) {
     await context.enqueueTask({ type: 'curateDay', userId: user.id, date: day.date });
   }
 }

@@ -33,6 +33,7 @@ export function acquireLease(context: ServerContext, userId: string, date: Local
       leaseId: randomUUID(),
       leaseExpiresAt: now + LEASE_DURATION_MS,
       attemptCount: (storedDay?.attemptCount ?? 0) + 1,
+      failingSince: storedDay?.failingSince ?? null,
       needsRerun: false,
       lastPlan: storedDay?.lastPlan ?? null,
     };
@@ -42,7 +43,7 @@ export function acquireLease(context: ServerContext, userId: string, date: Local
 }
 
 /**
- * Releases the lease and resets `attemptCount`, atomically with the writes of `commit`, which gets
+ * Releases the lease and resets the failure fields, atomically with the writes of `commit`, which gets
  * the current user and returns fields to store on the day. Does nothing if the lease is lost or the
  * user's media was deleted. Returns true if the day must run again.
  */
@@ -62,9 +63,12 @@ export function releaseLease(
       leaseId: null,
       leaseExpiresAt: null,
       attemptCount: 0,
+      failingSince: null,
       ...(await commit(transaction, user)),
     };
-    transaction.set(dayReference, released);
+    // A task that finds nothing, such as one that outlived a deletion, leaves no document.
+    if (released.lastPlan || released.attemptCount > 0) transaction.set(dayReference, released);
+    else transaction.delete(dayReference);
     return released.needsRerun;
   });
 }

@@ -36,9 +36,12 @@ export type PostOrigin = Pick<Post, 'jobId' | 'source'>;
 export interface DayState {
   date: LocalDate;
   leaseId: string | null;
+  /** Maintenance enqueues the day once this time has passed. */
   leaseExpiresAt: number | null;
   /** Consecutive runs that began and did not commit. */
   attemptCount: number;
+  /** When the day first ran out of attempts; null after a successful run. */
+  failingSince: number | null;
   /** True if a task arrived while the lease was held. */
   needsRerun: boolean;
   /** The input of the last committed plan. */

@@ -17,11 +17,12 @@ export async function runMaintenance(context: ServerContext): Promise<void> {
   const steps = [
     resumeDeletions,
     enqueueExpiredLeases,
-    resumeStalledJobs,
     expireSubscriptions,
     removeExpiredCodes,
     removeExpiredDocuments,
     removeAbandonedChunks,
+    // Last, because its duration grows with the number of open jobs.
+    resumeStalledJobs,
   ];
   await runEach(steps, (step) => step(context));
 }
