@@ -42,10 +42,13 @@ export class PreviewApp {
     await this.page.goto(this.layout.previewUrl + getAppPath(customToken));
   }
 
-  /** Starts the app signed in, with full photo access unless `switches` says otherwise. */
+  /** Starts the app signed in, with photo access and no notification prompt unless `switches` says otherwise. */
   async signIn(switches: Partial<Switches> = {}): Promise<void> {
     const { customToken } = await createTestLogin(this.layout, this.email);
-    await this.open({ permission: 'granted', ...switches }, customToken);
+    await this.open(
+      { permission: 'granted', notificationPermission: 'denied', ...switches },
+      customToken
+    );
     const { user } = await this.getReferences();
     await expect.poll(async () => (await user.get()).exists).toBe(true);
   }

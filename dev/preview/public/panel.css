@@ -97,5 +97,5 @@ body {
   min-height: 28px;
 }
 .panel .row button {
-  flex: 1;
+  flex: auto;
 }
