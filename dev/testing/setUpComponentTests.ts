@@ -9,3 +9,4 @@ jest.mock('react-native-keyboard-controller', () =>
 );
 jest.mock('@gorhom/bottom-sheet', () => require('./bottomSheetMock'));
 jest.mock('expo-font', () => ({ isLoaded: () => true, useFonts: () => [true, null] }));
+jest.mock('@legendapp/motion', () => ({ Motion: { View: require('react-native').View } }));

@@ -1,3 +1,4 @@
+import { setMaxListeners } from 'node:events';
 import { createSession } from '@/systems/session/createSession';
 import { createFakeServices, FAKE_IDENTITY, type FakeServicesOptions } from './createFakeServices';
 
@@ -11,6 +12,8 @@ afterEach(() => {
 export async function startFakeSession(options: FakeServicesOptions = {}) {
   const fakes = createFakeServices(options);
   const controller = new AbortController();
+  // Every system listens to this signal, which Node takes for a leak.
+  setMaxListeners(0, controller.signal);
   controllers.push(controller);
   const session = await createSession(fakes.services, FAKE_IDENTITY, controller.signal);
   await session.library.rescan();

@@ -1,4 +1,9 @@
-import { type Observable, ObservableHint, observable, when } from '@legendapp/state';
+import {
+  ObservableHint,
+  type ObservablePrimitive,
+  observablePrimitive,
+  when,
+} from '@legendapp/state';
 import { memoize } from 'es-toolkit';
 import type { Identity } from '@/services/Authentication';
 import type { Services } from '@/services/Services';
@@ -11,7 +16,7 @@ export type SessionState =
   | { status: 'signed-in'; session: Session };
 
 export interface SessionManager {
-  state$: Observable<SessionState>;
+  state$: ObservablePrimitive<SessionState>;
   /** Stops every system and removes the user's cache and temporary files. */
   signOut(): Promise<void>;
   /** Leaves the `failed` or `account-deleted` state. */
@@ -20,7 +25,7 @@ export interface SessionManager {
 
 function createSessionManager(services: Services): SessionManager {
   const { authentication, backgroundWork, files, storage } = services;
-  const state$ = observable<SessionState>({ status: 'loading' });
+  const state$ = observablePrimitive<SessionState>({ status: 'loading' });
   const setState = (state: SessionState) => state$.set(ObservableHint.opaque(state));
   let identity: Identity | null = null;
   let controller = new AbortController();
