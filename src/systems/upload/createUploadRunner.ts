@@ -1,6 +1,5 @@
 import { getUploadErrorReason } from '@domain/uploadError';
 import { createUploadId } from '@domain/uploadProtocol';
-import { once } from 'es-toolkit';
 import PQueue from 'p-queue';
 import { MediaError } from '@/services/MediaProcessor';
 import type { MediaBytes, TransferOptions } from '@/services/MediaStore';
@@ -42,8 +41,7 @@ export function createUploadRunner(
     sending: new PQueue({ concurrency: concurrency.sending }),
   });
   const queues = { image: createQueues(CONCURRENCY.image), video: createQueues(CONCURRENCY.video) };
-  // The stored index can be older than the server's assets.
-  const rescanOnce = once(library.rescan);
+  let verifiedAssets: LibraryAsset[] | undefined;
 
   // p-queue's own `signal` option needs `throwIfAborted`, which React Native lacks.
   function runStage<Result>(
@@ -131,7 +129,9 @@ export function createUploadRunner(
   }
 
   async function findOriginal(assetId: string) {
-    await rescanOnce();
+    // The index can be stale, and a paged scan can miss an asset while the roll changes.
+    if (library.getAssets() !== verifiedAssets) await library.rescan();
+    verifiedAssets = library.getAssets();
     const isListedWithoutDetails = library.getLocalId(assetId) && !library.getAsset(assetId);
     if (isListedWithoutDetails) await library.scanHistory();
     if (library.getAsset(assetId)) return 'postponed';
