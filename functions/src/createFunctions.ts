@@ -55,7 +55,7 @@ export function createFunctions(
 
   return {
     publicApi: onCall(
-      { memory: '256MiB', timeoutSeconds: 30, maxInstances: 10 },
+      { memory: '512MiB', timeoutSeconds: 30, maxInstances: 10 },
       createCallHandler((context, { data }) => dispatchPublicMethod(context, data))
     ),
 
