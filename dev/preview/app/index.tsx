@@ -1,5 +1,3 @@
-// First, because NativeWind's web runtime reads its settings from the style sheet as it loads.
-import '../../../global.css';
 import '@expo/metro-runtime';
 import { registerRootComponent } from 'expo';
 import { TextInput } from 'react-native';

@@ -1,5 +1,7 @@
 :root {
   color-scheme: light dark;
+  /* NativeWind throws if this arrives after its runtime, as it does from Metro's style sheet. */
+  --css-interop-darkMode: media;
 }
 html,
 body,
