@@ -1,4 +1,3 @@
-import { createHash } from 'node:crypto';
 import { mkdtemp, readFile, rm, stat } from 'node:fs/promises';
 import { availableParallelism, tmpdir } from 'node:os';
 import path from 'node:path';
@@ -6,16 +5,15 @@ import {
   createDirectoryCameraRoll,
   type DirectoryCameraRoll,
 } from '@dev/device/createDirectoryCameraRoll';
+import { createNodeFileStore } from '@dev/device/createNodeFileStore';
 import { createNodeMediaProcessor } from '@dev/device/createNodeMediaProcessor';
 import { buildAsset } from '@dev/testing/factories';
-import { MAX_COPY_EDGE_PX } from '@domain/limits';
-import { COPY_JPEG_QUALITY } from '@domain/uploadLimits';
 import { analyzeImage } from '@functions/curation/analysis/analyzeImage';
 import type { MeasuredAsset } from '@functions/curation/MeasuredAsset';
 import PQueue from 'p-queue';
-import type { MediaProcessor } from '@/services/MediaProcessor';
 import { buildLibraryAssets, type LibraryAsset } from '@/systems/library/buildLibraryAssets';
 import type { IndexEntry } from '@/systems/library/IndexEntry';
+import { prepareMedia } from '@/systems/upload/prepareMedia';
 
 export interface MeasuredDirectory {
   /** Oldest first. `localId` is the file's path relative to the directory. */
@@ -33,17 +31,26 @@ export async function measureDirectory(directory: string): Promise<MeasuredDirec
   const cameraRoll = createDirectoryCameraRoll({ directory });
   const libraryAssets = await listAssets(cameraRoll);
   const rootDirectory = await mkdtemp(path.join(tmpdir(), 'dayroll-curate-'));
-  const processor = createNodeMediaProcessor({ cameraRoll, rootDirectory });
+  const services = {
+    files: createNodeFileStore(rootDirectory),
+    mediaProcessor: createNodeMediaProcessor({ cameraRoll, rootDirectory }),
+  };
   const images: MeasuredDirectory['images'] = new Map();
   const unreadableFiles: MeasuredDirectory['unreadableFiles'] = [];
 
   async function measureAsset(asset: LibraryAsset): Promise<MeasuredAsset[]> {
     try {
-      const image = await readFile(path.join(rootDirectory, await writeCopy(processor, asset)));
+      const { signal } = new AbortController();
+      const copy = await prepareMedia(services, {
+        original: asset,
+        part: 'image',
+        estimatedBytes: 0,
+        signal,
+      });
+      const image = await readFile(path.join(rootDirectory, copy.path));
       const analysis = await analyzeImage(image);
-      const hash = createHash('sha256').update(image).digest('hex');
       images.set(asset.id, image);
-      const upload = { uploadState: 'uploaded', isAnalyzed: true, hash } as const;
+      const upload = { uploadState: 'uploaded', isAnalyzed: true, hash: copy.sha256 } as const;
       return [
         { ...buildAsset({ ...asset, ...upload, qualityScore: analysis.qualityScore }), analysis },
       ];
@@ -71,18 +78,4 @@ async function listAssets(cameraRoll: DirectoryCameraRoll): Promise<LibraryAsset
       return [`asset-${String(index).padStart(6, '0')}`, { ...item, details }];
     });
   return buildLibraryAssets(await Promise.all(entries)).reverse();
-}
-
-/** Returns the path of the photo's downscaled copy, or of the video's keyframe. */
-async function writeCopy(processor: MediaProcessor, asset: LibraryAsset): Promise<string> {
-  const request = {
-    localId: asset.localId,
-    outputPath: `${asset.id}.jpg`,
-    maxEdgePx: MAX_COPY_EDGE_PX,
-    quality: COPY_JPEG_QUALITY,
-    signal: new AbortController().signal,
-  };
-  if (asset.kind === 'photo') await processor.resizePhoto(request);
-  else await processor.extractKeyframe({ ...request, timeSec: (asset.durationSec ?? 0) / 2 });
-  return request.outputPath;
 }

@@ -2,8 +2,10 @@ import { type Aspect, type Crop, EXPORT_SIZES, fitCrop } from '@domain/crop';
 import { clamp, maxBy, range, sum } from 'es-toolkit';
 import type { ImageAnalysis } from './ImageAnalysis';
 
-/** Instagram's controls cover this much of a story's height, at the top and at the bottom. */
-const STORY_CONTROL_FRACTION = 250 / EXPORT_SIZES['9:16'].height;
+/** Instagram's controls cover this much of a story, at the top and at the bottom. */
+const STORY_CONTROL_HEIGHT_PX = 250;
+const STORY_CLEARANCE_PX = 50;
+const STORY_INSET = (STORY_CONTROL_HEIGHT_PX + STORY_CLEARANCE_PX) / EXPORT_SIZES['9:16'].height;
 /** Zooming in is the only way to move a subject away from the image's top or bottom edge. */
 const STORY_SCALES = [1, 0.9, 0.8];
 /** Costs in retained saliency: per unit of zoom, and per squared distance from the subject. */
@@ -20,12 +22,7 @@ export function chooseCrop(analysis: ImageAnalysis, aspect: Aspect): Crop {
     const w = largestCrop.w * scale;
     const h = largestCrop.h * scale;
     const horizontal = placeWindow(columnSaliency, subjectCenter.x, w, 0);
-    const vertical = placeWindow(
-      rowSaliency,
-      subjectCenter.y,
-      h,
-      isStory ? h * STORY_CONTROL_FRACTION : 0
-    );
+    const vertical = placeWindow(rowSaliency, subjectCenter.y, h, isStory ? h * STORY_INSET : 0);
     return {
       crop: { x: horizontal.start, y: vertical.start, w, h },
       score: horizontal.retention * vertical.retention - ZOOM_PENALTY * (1 - scale),

@@ -18,7 +18,7 @@ const MIN_TEXT_LINE_COUNT = 3;
 const MIN_BLANK_LINE_COUNT = 2;
 /** Fractions of all tiles. */
 const MIN_PAPER_FRACTION = 0.2;
-const MIN_TEXT_FRACTION = 0.07;
+const MIN_TEXT_FRACTION = 0.04;
 
 /**
  * Detects print: thin dark strokes on a light, neutral sheet, in lines with blank space between
@@ -32,9 +32,18 @@ export function detectDocument(image: DecodedImage): boolean {
 
   // A page photographed from above is often stored sideways.
   return [false, true].some((isSideways) => {
-    const textTiles = paperTiles.filter((tile) => hasText(readLines(luminance, tile, isSideways)));
-    return textTiles.length >= tiles.length * MIN_TEXT_FRACTION;
+    const textTiles = paperTiles.filter((tile) => hasText(luminance, tile, isSideways));
+    const paragraphTileCount = countStackedTiles(textTiles, isSideways);
+    return paragraphTileCount >= tiles.length * MIN_TEXT_FRACTION;
   });
+}
+
+/** Print has lines above one another; the top of a fence or of a wood is a single band. */
+function countStackedTiles(tiles: Tile[], isSideways: boolean): number {
+  const [along, across] = isSideways ? (['top', 'left'] as const) : (['left', 'top'] as const);
+  const areStacked = (a: Tile, b: Tile) =>
+    a[along] === b[along] && Math.abs(a[across] - b[across]) === TILE_EDGE_PX;
+  return tiles.filter((tile) => tiles.some((other) => areStacked(tile, other))).length;
 }
 
 function hasPaperColor({ luminance, thumbnail }: DecodedImage, { left, top }: Tile): boolean {
@@ -48,42 +57,41 @@ function hasPaperColor({ luminance, thumbnail }: DecodedImage, { left, top }: Ti
   return level >= MIN_PAPER_LUMINANCE && chroma <= level * MAX_PAPER_CHROMA;
 }
 
-function readLines(luminance: Plane, { left, top }: Tile, isSideways: boolean): number[][] {
-  const offsets = range(TILE_EDGE_PX);
-  return offsets.map((across) =>
-    offsets.map((along) =>
-      isSideways
-        ? getValue(luminance, left + across, top + along)
-        : getValue(luminance, left + along, top + across)
-    )
-  );
-}
-
-function hasText(lines: number[][]): boolean {
+function hasText({ width, values }: Plane, { left, top }: Tile, isSideways: boolean): boolean {
+  const [alongStride, acrossStride] = isSideways ? [width, 1] : [1, width];
+  const lines = range(TILE_EDGE_PX).map((lineIndex) => {
+    const start = top * width + left + lineIndex * acrossStride;
+    const line: number[] = [];
+    for (let step = 0; step < TILE_EDGE_PX; step++)
+      line.push(values[start + step * alongStride] ?? 0);
+    return line;
+  });
   const meanLuminance = sumBy(lines, sum) / TILE_EDGE_PX ** 2;
-  const scans = lines.map((line) => scanLine(line, INK_LEVEL * meanLuminance));
-  const isBlank = (line: number[]) =>
-    Math.min(...line) >=
-    Math.max(meanLuminance, Math.max(...line) - MAX_BLANK_LINE_RANGE * meanLuminance);
+  const scans = lines.map((line) => scanLine(line, meanLuminance));
   const inkPixelCount = sumBy(scans, (scan) => scan.inkPixelCount);
-  const strokeCounts = scans.map((scan) => scan.strokeCount);
   return (
     inkPixelCount <= MAX_INK_FRACTION * TILE_EDGE_PX ** 2 &&
-    inkPixelCount <= MAX_STROKE_WIDTH_PX * sum(strokeCounts) &&
-    strokeCounts.filter((count) => count >= MIN_STROKES_PER_LINE).length >= MIN_TEXT_LINE_COUNT &&
-    lines.filter(isBlank).length >= MIN_BLANK_LINE_COUNT
+    inkPixelCount <= MAX_STROKE_WIDTH_PX * sumBy(scans, (scan) => scan.strokeCount) &&
+    scans.filter((scan) => scan.strokeCount >= MIN_STROKES_PER_LINE).length >=
+      MIN_TEXT_LINE_COUNT &&
+    scans.filter((scan) => scan.isBlank).length >= MIN_BLANK_LINE_COUNT
   );
 }
 
-function scanLine(line: number[], inkThreshold: number) {
+function scanLine(line: number[], meanLuminance: number) {
   let inkPixelCount = 0;
   let strokeCount = 0;
   let isInStroke = false;
+  let darkest = 255;
+  let lightest = 0;
   for (const value of line) {
-    const isInk = value < inkThreshold;
+    const isInk = value < INK_LEVEL * meanLuminance;
     if (isInk) inkPixelCount++;
     if (isInk && !isInStroke) strokeCount++;
     isInStroke = isInk;
+    if (value < darkest) darkest = value;
+    if (value > lightest) lightest = value;
   }
-  return { inkPixelCount, strokeCount };
+  const isEven = lightest - darkest <= MAX_BLANK_LINE_RANGE * meanLuminance;
+  return { inkPixelCount, strokeCount, isBlank: isEven && darkest >= meanLuminance };
 }

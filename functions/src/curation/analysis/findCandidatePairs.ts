@@ -1,11 +1,12 @@
-import { sortBy, uniq, uniqBy } from 'es-toolkit';
+import { sortBy, uniqBy } from 'es-toolkit';
+import { getDescriptor } from './descriptor';
 import type { ImageAnalysis } from './ImageAnalysis';
-import { getColorOverlap, MIN_COLOR_OVERLAP } from './similarity';
+import { intersectHistograms, MIN_COLOR_OVERLAP } from './similarity';
 
-/** Copies and retakes lie close together in at least one of these orders. */
+/** Copies and retakes lie close together in capture order or in the order of one of these. */
 const SORT_KEYS = ['brightness', 'warmth', 'colorfulness', 'contrast'] as const;
-const NEIGHBOR_RADIUS = 16;
-const MAX_CANDIDATE_COUNT = 6;
+const WINDOW_LENGTH = 16;
+const MAX_CANDIDATE_COUNT = 4;
 
 interface Entry {
   /** Position in capture order. */
@@ -14,35 +15,32 @@ interface Entry {
 }
 
 /**
- * Returns the pairs worth a full comparison, a bounded number for each entry, by the
- * sorted-neighborhood method. The pairs include each entry with its successor, so a long burst stays
- * connected.
+ * Returns the pairs worth a full comparison, by the sorted-neighborhood method: for each entry, the
+ * few neighbors nearest in color. Its successor is always among them, so a long burst stays connected.
  */
 export function findCandidatePairs<T extends Entry>(entries: T[]): [T, T][] {
-  const neighborsByEntry = new Map<T, T[]>(entries.map((entry) => [entry, []]));
-  const sortedOrders = SORT_KEYS.map((key) => sortBy(entries, [({ analysis }) => analysis[key]]));
-  for (const order of [entries, ...sortedOrders]) {
-    order.forEach((entry, position) => {
-      const start = Math.max(0, position - NEIGHBOR_RADIUS);
-      neighborsByEntry.get(entry)?.push(...order.slice(start, position + NEIGHBOR_RADIUS + 1));
+  const nodes = entries.map((entry) => ({
+    entry,
+    histogram: getDescriptor(entry.analysis).colorHistogram,
+    overlapsByNeighbor: new Map<T, number>(),
+  }));
+  const sortedOrders = SORT_KEYS.map((key) => sortBy(nodes, [({ entry }) => entry.analysis[key]]));
+  for (const order of [nodes, ...sortedOrders]) {
+    order.forEach((node, position) => {
+      for (const neighbor of order.slice(position + 1, position + 1 + WINDOW_LENGTH)) {
+        const overlap = intersectHistograms(node.histogram, neighbor.histogram);
+        if (overlap < MIN_COLOR_OVERLAP) continue;
+        node.overlapsByNeighbor.set(neighbor.entry, overlap);
+        neighbor.overlapsByNeighbor.set(node.entry, overlap);
+      }
     });
   }
 
-  const pairs = [...neighborsByEntry].flatMap(([entry, neighbors]) =>
-    uniq(neighbors)
-      .filter((neighbor) => neighbor !== entry)
-      .map((neighbor) => ({
-        neighbor,
-        overlap: getColorOverlap(entry.analysis, neighbor.analysis),
-      }))
-      .filter(({ overlap }) => overlap >= MIN_COLOR_OVERLAP)
-      .sort((a, b) => b.overlap - a.overlap)
-      .filter(
-        ({ neighbor }, rank) => rank < MAX_CANDIDATE_COUNT || neighbor.index === entry.index + 1
-      )
-      .map(({ neighbor }): [T, T] =>
-        entry.index < neighbor.index ? [entry, neighbor] : [neighbor, entry]
-      )
+  const pairs = nodes.flatMap(({ entry, overlapsByNeighbor }) =>
+    [...overlapsByNeighbor]
+      .sort(([, first], [, second]) => second - first)
+      .filter(([{ index }], rank) => rank < MAX_CANDIDATE_COUNT || index === entry.index + 1)
+      .map(([other]): [T, T] => (entry.index < other.index ? [entry, other] : [other, entry]))
   );
   return uniqBy(pairs, ([first, second]) => `${first.index},${second.index}`);
 }

@@ -3,7 +3,7 @@ import { findCandidatePairs } from './findCandidatePairs';
 import type { ImageAnalysis } from './ImageAnalysis';
 import { getSimilarity, isSamePicture } from './similarity';
 
-const MIN_RETAKE_SIMILARITY = 0.32;
+const MIN_RETAKE_SIMILARITY = 0.33;
 /** Every take must resemble its group's anchor this much, so a slow pan is not one long group. */
 const MIN_ANCHOR_SIMILARITY = 0.25;
 

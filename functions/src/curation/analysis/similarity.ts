@@ -4,6 +4,8 @@ import type { ImageAnalysis } from './ImageAnalysis';
 
 /** Images that share less color are not takes of one shot, and their structure is not compared. */
 export const MIN_COLOR_OVERLAP = 0.6;
+/** Below it the images do not line up at any shift, and the finer comparison is skipped. */
+const MIN_COARSE_CORRELATION = 0.3;
 /** What chance alone gives two unrelated photos. */
 const UNRELATED_STRUCTURE_MATCH = 0.2;
 /** In pixels of `coarseContrast`: a quarter of the frame. */
@@ -11,7 +13,7 @@ const MAX_SHIFT = 4;
 /** Signature levels by which compression and resizing alone change a value. */
 const MAX_COPY_DIFFERENCE = 4;
 const MAX_COPY_ASPECT_DIFFERENCE = 0.01;
-const { abs, min } = Math;
+const { abs, max, min } = Math;
 
 /**
  * Returns 0 to 1: how well the structure matches after alignment, times the overlap of the colors.
@@ -29,7 +31,14 @@ export function getSimilarity(a: ImageAnalysis, b: ImageAnalysis): number {
 }
 
 function matchStructure(a: Descriptor, b: Descriptor): number {
-  const { x, y } = findBestShift(a.coarseContrast, b.coarseContrast, { x: 0, y: 0 }, MAX_SHIFT);
+  const { x, y, correlation } = findBestShift(
+    a.coarseContrast,
+    b.coarseContrast,
+    { x: 0, y: 0 },
+    MAX_SHIFT
+  );
+  if (correlation < MIN_COARSE_CORRELATION) return UNRELATED_STRUCTURE_MATCH;
+
   const scale = a.contrast.width / a.coarseContrast.width;
   const shift = findBestShift(a.contrast, b.contrast, { x: x * scale, y: y * scale }, 1);
   return (
@@ -39,11 +48,14 @@ function matchStructure(a: Descriptor, b: Descriptor): number {
 
 /** Returns the intersection of the color histograms, from 0 to 1. Far cheaper than `getSimilarity`. */
 export function getColorOverlap(a: ImageAnalysis, b: ImageAnalysis): number {
-  const first = getDescriptor(a).colorHistogram;
-  const second = getDescriptor(b).colorHistogram;
-  let overlap = 0;
-  for (let bin = 0; bin < first.length; bin++) overlap += min(first[bin] ?? 0, second[bin] ?? 0);
-  return overlap;
+  return intersectHistograms(getDescriptor(a).colorHistogram, getDescriptor(b).colorHistogram);
+}
+
+/** Both histograms sum to 1, so their intersection follows from their L1 distance. */
+export function intersectHistograms(a: Float32Array, b: Float32Array): number {
+  let distance = 0;
+  for (let bin = 0; bin < a.length; bin++) distance += abs((a[bin] ?? 0) - (b[bin] ?? 0));
+  return max(0, 1 - distance / 2);
 }
 
 /** True for a re-saved or resized copy. The largest difference decides, so a smile is a retake. */
