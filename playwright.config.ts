@@ -21,4 +21,13 @@ export default defineConfig({
     screenshot: 'only-on-failure',
     launchOptions: { executablePath: findChromium(process.env) },
   },
+  projects: [
+    { name: 'e2e', testMatch: '*.spec.ts' },
+    {
+      name: 'screenshots',
+      testMatch: 'screenshots/*.capture.ts',
+      timeout: 600_000,
+      use: { deviceScaleFactor: 2 },
+    },
+  ],
 });

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { setMaxListeners } from 'node:events';
 import { rm } from 'node:fs/promises';
 import { isJobOpen, type Job } from '@domain/job';
 import { when } from '@legendapp/state';
@@ -49,6 +50,7 @@ export async function seedAccount(
   const user = await signInTestUser(layout, { email, deviceHash, files, fileUploader });
   const { services: fakes } = createFakeServices();
   const controller = new AbortController();
+  setMaxListeners(0, controller.signal);
 
   try {
     const session = await createSession(

@@ -15,8 +15,8 @@ import { type MomentPlan, writeMoments } from './writeMoments';
 /** Gives a carousel with alternatives, and a story. */
 const DEFAULT_MOMENTS: MomentPlan[] = [{ photoCount: 6 }, { photoCount: 1, startHour: 18 }];
 
-/** A page that the server provides without the app, for writing to `localStorage` before it starts. */
-const BLANK_PATH = '/api/backend';
+/** A page without the app, for writing to `localStorage` before it starts. */
+const BLANK_PATH = '/blank';
 
 /** Drives the app in `page` on a phone, a camera roll and an account that no other test uses. */
 export class PreviewApp {

@@ -82,7 +82,7 @@ textarea {
   font-size: 17px;
   font-weight: 600;
 }
-:where(.system) button {
+.system button {
   min-height: 44px;
   border: 0;
   background: none;
@@ -167,14 +167,14 @@ textarea {
     sans-serif;
   resize: none;
 }
-.system-action {
+.system .system-action {
   border-radius: 12px;
   background: #0066d6;
   color: #fff;
   font-weight: 600;
 }
 
-.system-banner {
+.system .system-banner {
   position: fixed;
   inset: 50px 8px auto;
   z-index: 1001;
