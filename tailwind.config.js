@@ -2,7 +2,8 @@
 module.exports = {
   content: ['./src/**/*.{ts,tsx}'],
   presets: [require('nativewind/preset')],
-  darkMode: 'media',
+  // No `dark:` class is used, and NativeWind throws in a browser with the default, `media`.
+  darkMode: 'class',
   theme: {
     extend: {
       // src/theme/ThemeProvider.tsx sets the variables.

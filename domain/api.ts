@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { assetMetadataSchema } from './asset';
+import { coordinatesSchema } from './coordinates';
 import { identifierSchema, sha256Schema } from './identifier';
 import { chapterSchema, type Job } from './job';
 import { MAX_NOTE_LENGTH, REGISTRATION_PAGE_SIZE } from './limits';
@@ -39,6 +40,8 @@ export const userInputSchemas = {
     maxCreditCost: z.int().nonnegative(),
     /** True when the subscription started the job without a tap. */
     isAutomatic: z.boolean(),
+    /** The location of one of the job's assets that was taken at home; captions omit its name. */
+    homeLocation: coordinatesSchema.nullish(),
   }),
   cancelJob: z.object({ jobId: identifierSchema }),
   /** Records that the phone gave up on an asset, or (`pending`) that it is trying again. */

@@ -19,18 +19,18 @@ test('feed: from the first run to posts', async ({ app, page, capture }) => {
   });
   await capture('feed-posts', { isMainScreen: true });
 
-  await page
-    .getByRole('button', { name: /^Story/ })
-    .first()
-    .evaluate((card) => card.scrollIntoView({ block: 'center' }));
-  await capture('feed-stories', { isMainScreen: true });
-
-  await page
-    .getByRole('heading', { name: 'Feed' })
-    .evaluate((title) => title.scrollIntoView({ block: 'end' }));
   await app.setSwitches({ network: 'offline' });
   await page.getByText('You’re offline').waitFor();
   await capture('feed-offline');
+});
+
+test('feed: stories', async ({ app, page, capture }) => {
+  await app.signInWithPosts([7, 12, 17].map((startHour) => ({ photoCount: 1, startHour })));
+  await page
+    .getByRole('button', { name: /^Story/ })
+    .first()
+    .waitFor();
+  await capture('feed-stories', { isMainScreen: true });
 });
 
 test('feed: scanning', async ({ app, page, capture }) => {

@@ -16,7 +16,7 @@ export function CarouselCard({ post, onPress }: { post: Post; onPress(): void })
   return (
     <Touchable
       aria-label={describePost(post)}
-      className="mb-2.5 overflow-hidden rounded-card bg-surface active:opacity-90"
+      className="mx-4 mb-2.5 overflow-hidden rounded-card bg-surface active:opacity-90"
       style={{ aspectRatio: CARD_RATIO }}
       onPress={onPress}
     >

@@ -5,6 +5,7 @@ import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { CoverFan } from '../common/CoverFan';
 import { useSession } from '../common/SessionContext';
+import { CuratingCard } from './CuratingCard';
 import { FeedSkeleton } from './FeedSkeleton';
 
 /** What the feed shows when it has neither posts nor assets to offer. */
@@ -26,16 +27,9 @@ export function EmptyFeed() {
 
   switch (reason) {
     case 'scanning':
-      return (
-        <FeedSkeleton title="Looking through your photos" message="Nothing has left your phone." />
-      );
+      return <FeedSkeleton />;
     case 'curating':
-      return (
-        <FeedSkeleton
-          title="Your first picks take a little while"
-          message="The newest day comes first. You don’t have to wait here."
-        />
-      );
+      return <CuratingCard />;
     case 'deleting':
       return (
         <EmptyState

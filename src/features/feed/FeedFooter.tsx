@@ -8,7 +8,7 @@ export function FeedFooter() {
   if (job?.state !== 'ready' || job.creditCost === 0) return null;
   const cost = `Your last curation cost ${formatCount(job.creditCost - job.refundedCredits, 'credit')}.`;
   return (
-    <Text variant="caption" tone="secondary" className="px-4 pt-4 text-center">
+    <Text variant="caption" tone="secondary" className="px-8 pt-3 pb-6 text-center">
       {job.refundedCredits > 0
         ? `${cost} We returned ${formatNumber(job.refundedCredits)} for shots we left out.`
         : cost}

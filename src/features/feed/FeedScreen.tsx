@@ -3,9 +3,9 @@ import { LegendList } from '@legendapp/list/react-native';
 import { useValue } from '@legendapp/state/react';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
+import { View } from 'react-native';
 import { Screen } from '@/components/Screen';
 import { SectionTitle } from '@/components/SectionTitle';
-import { GUTTER } from '@/theme/layout';
 import { formatDay } from '@/utils/formatDate';
 import { useSession } from '../common/SessionContext';
 import { useAction } from '../common/useAction';
@@ -34,7 +34,11 @@ export function FeedScreen() {
   function renderRow({ item: row }: { item: FeedRow }) {
     switch (row.type) {
       case 'day':
-        return <SectionTitle>{formatDay(row.date)}</SectionTitle>;
+        return (
+          <View className="px-4">
+            <SectionTitle>{formatDay(row.date)}</SectionTitle>
+          </View>
+        );
       case 'carousel':
         return <CarouselCard post={row.post} onPress={() => openPost(row.post)} />;
       case 'stories':
@@ -54,7 +58,6 @@ export function FeedScreen() {
         maintainVisibleContentPosition={false}
         ListHeaderComponent={<FeedHeader postCount={feedPosts.length} />}
         ListFooterComponent={<FeedFooter />}
-        contentContainerStyle={{ paddingHorizontal: GUTTER, paddingBottom: GUTTER }}
         showsVerticalScrollIndicator={false}
         refreshing={refresh.isRunning}
         onRefresh={() => refresh.run()}

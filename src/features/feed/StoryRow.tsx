@@ -25,7 +25,7 @@ export function StoryRow({ posts, onPress }: StoryRowProps) {
     <ScrollView
       horizontal
       showsHorizontalScrollIndicator={false}
-      className="-mx-4 mb-2.5"
+      className="mb-2.5"
       contentContainerClassName="gap-2.5 px-4"
     >
       {posts.map((post) => (

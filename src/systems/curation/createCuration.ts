@@ -1,4 +1,5 @@
 import { assetMetadataSchema, isChargeable } from '@domain/asset';
+import { isNearHome } from '@domain/findHome';
 import type { Chapter, Job } from '@domain/job';
 import { REGISTRATION_PAGE_SIZE } from '@domain/limits';
 import { getLiveWindowStart, type LocalDate } from '@domain/localDate';
@@ -66,7 +67,11 @@ export function createCuration(
         const metadata = page.map((asset) => assetMetadataSchema.parse(asset));
         await api.call('registerAssets', { jobId, pageIndex, assets: metadata });
       }
-      const job = await api.call('startCuration', { jobId, chapter, maxCreditCost, isAutomatic });
+      // Old coordinates stay on the phone, so the hint is a location that this job sends anyway.
+      const home = await library.findHome();
+      const homeLocation = assets.find(({ location }) => isNearHome(location, home))?.location;
+      const request = { jobId, chapter, maxCreditCost, isAutomatic, homeLocation };
+      const job = await api.call('startCuration', request);
       const isListed = collections.jobs.documents$.peek().some(({ id }) => id === job.id);
       if (!isListed) collections.jobs.put(job);
       return job;

@@ -1,3 +1,4 @@
+import type { Coordinates } from '@domain/coordinates';
 import { LIVE_WINDOW_DAYS } from '@domain/limits';
 import { DAY_MS } from '@domain/localDate';
 import { batch, type Observable, ObservableHint, observable } from '@legendapp/state';
@@ -13,6 +14,7 @@ import { assignAssetIds, isFromOtherDevice } from './assignAssetIds';
 import { buildLibraryAssets, type LibraryAsset } from './buildLibraryAssets';
 import { createLibraryIndex } from './createLibraryIndex';
 import { getTakenAt, type IndexEntry } from './IndexEntry';
+import { sampleHome } from './sampleHome';
 import { readDetails, scanCameraRoll } from './scanCameraRoll';
 
 /** The live window, widened so that it holds whole days in every time zone. */
@@ -35,6 +37,7 @@ export interface Library {
   getLocalId(assetId: string): string | null;
   /** Returns how many items Dayroll can see, screenshots included. */
   getItemCount(): number;
+  findHome(): Promise<Coordinates | null>;
   rescan(): Promise<void>;
   scanHistory(): Promise<void>;
 }
@@ -160,6 +163,7 @@ export async function createLibrary(
     getAsset: (assetId) => view$.get().assetsById.get(assetId),
     getLocalId: (assetId) => view$.get().entriesByAssetId.get(assetId)?.localId ?? null,
     getItemCount: () => view$.get().entriesByAssetId.size,
+    findHome: () => sampleHome(cameraRoll, index.getEntries().filter(isEligible)),
     rescan,
     scanHistory: () => historyQueue.add(readHistory),
   };

@@ -8,6 +8,16 @@ const PAGE_SIZE = 1000;
 const DETAILS_CONCURRENCY = 8;
 const NO_DETAILS: CaptureDetails = { location: null, utcOffsetMinutes: null };
 
+export async function readEntryDetails(
+  cameraRoll: CameraRoll,
+  entry: IndexEntry
+): Promise<CaptureDetails> {
+  // An unreadable asset stays listed; its upload reports the problem to the user.
+  const details = await cameraRoll.readDetails(entry.localId).catch(() => NO_DETAILS);
+  const utcOffsetMinutes = getOwnUtcOffset({ ...details, takenAt: getTakenAt(entry) });
+  return { location: details.location, utcOffsetMinutes };
+}
+
 /** Reads the location and UTC offset of `entries` into the index. */
 export async function readDetails(
   cameraRoll: CameraRoll,
@@ -17,11 +27,8 @@ export async function readDetails(
   const queue = new PQueue({ concurrency: DETAILS_CONCURRENCY });
   await queue.addAll(
     entries.map((entry) => async () => {
-      // An unreadable asset stays listed; its upload reports the problem to the user.
-      const details = await cameraRoll.readDetails(entry.localId).catch(() => NO_DETAILS);
-      const utcOffsetMinutes = getOwnUtcOffset({ ...details, takenAt: getTakenAt(entry) });
-      if (index.getEntry(entry.localId) !== entry) return;
-      index.setEntry({ ...entry, details: { location: details.location, utcOffsetMinutes } });
+      const details = await readEntryDetails(cameraRoll, entry);
+      if (index.getEntry(entry.localId) === entry) index.setEntry({ ...entry, details });
     })
   );
 }
