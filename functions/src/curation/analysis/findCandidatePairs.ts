@@ -7,6 +7,8 @@ import { intersectHistograms, MIN_COLOR_OVERLAP } from './similarity';
 const SORT_KEYS = ['brightness', 'warmth', 'colorfulness', 'contrast'] as const;
 const WINDOW_LENGTH = 16;
 const MAX_CANDIDATE_COUNT = 4;
+/** Photos taken far apart are seldom takes of one shot, and a large day has many chance matches. */
+const MIN_DISTANT_COLOR_OVERLAP = 0.8;
 
 interface Entry {
   /** Position in capture order. */
@@ -26,10 +28,11 @@ export function findCandidatePairs<T extends Entry>(entries: T[]): [T, T][] {
   }));
   const sortedOrders = SORT_KEYS.map((key) => sortBy(nodes, [({ entry }) => entry.analysis[key]]));
   for (const order of [nodes, ...sortedOrders]) {
+    const minOverlap = order === nodes ? MIN_COLOR_OVERLAP : MIN_DISTANT_COLOR_OVERLAP;
     order.forEach((node, position) => {
       for (const neighbor of order.slice(position + 1, position + 1 + WINDOW_LENGTH)) {
         const overlap = intersectHistograms(node.histogram, neighbor.histogram);
-        if (overlap < MIN_COLOR_OVERLAP) continue;
+        if (overlap < minOverlap) continue;
         node.overlapsByNeighbor.set(neighbor.entry, overlap);
         neighbor.overlapsByNeighbor.set(node.entry, overlap);
       }
