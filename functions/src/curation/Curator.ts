@@ -42,6 +42,8 @@ export interface Assessment {
   shot: Shot;
   /** From 0 to 1. */
   score: number;
+  /** False for a photo such as a receipt, which is a slide only if the moment has nothing else. */
+  isPostable: boolean;
   /** From 0 to 1: how well the asset fits the request's note. */
   noteMatch: number;
   /** Null to use the measured subject position. */

@@ -88,8 +88,26 @@ test('a moment with one usable asset is a 9:16 story', async () => {
 });
 
 test('a rich moment also gives one story', async () => {
-  const { posts } = await curateAssets(await buildMeasuredAssets(0, 14));
+  const assets = await buildMeasuredAssets(0, 14, () => ({
+    analysis: { width: 900, height: 1400 },
+  }));
+  const { posts } = await curateAssets(assets);
   expect(posts.map(({ type }) => type)).toEqual(['carousel', 'story']);
+});
+
+test('a panorama that a story would cut apart is not the extra story', async () => {
+  const assets = await buildMeasuredAssets(0, 14, () => ({
+    analysis: { width: 1500, height: 400 },
+  }));
+  const { posts } = await curateAssets(assets);
+  expect(posts.map(({ type }) => type)).toEqual(['carousel']);
+});
+
+test('a receipt is left to Swap even in a small moment', async () => {
+  const assets = await buildMeasuredAssets(0, 3, (seed) => ({
+    analysis: { isDocument: seed === 1 },
+  }));
+  expect((await curatePost(assets)).alternatives).toMatchObject([{ assetId: 'asset-1' }]);
 });
 
 test.each([

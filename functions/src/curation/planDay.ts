@@ -7,6 +7,7 @@ import type { PostDraft } from './PostDraft';
 import { assessWithTaste } from './planning/assessWithTaste';
 import { composePosts } from './planning/composePosts';
 import { createDraftWriter } from './planning/createDraftWriter';
+import { createWhyLineWriter } from './planning/createWhyLineWriter';
 import { describeMoments } from './planning/describeMoments';
 import { groupMoments } from './planning/groupMoments';
 import { isTouched, listOfferedAssetIds, planSegmentUpdate } from './planning/planSegmentUpdate';
@@ -51,6 +52,7 @@ export async function planDay(request: DayRequest): Promise<DayPlan> {
   const unchangedPosts = new Set(existingPosts.filter(isTouched));
   for (const moment of moments) {
     const momentShots = moment.assetIds.flatMap((id) => groupsByShotId.get(id)?.shot ?? []);
+    const writeWhyLines = createWhyLineWriter(momentShots, request.profile.tasteWeights);
     for (const shots of splitShots(momentShots)) {
       const posts = findPostsOfAssets(existingPosts, new Set(shots.flatMap(getMemberIds)));
       const update = planSegmentUpdate({ shots, posts, getMemberIds, editedAssetIds });
@@ -60,7 +62,7 @@ export async function planDay(request: DayRequest): Promise<DayPlan> {
       const replaceablePosts = posts.filter((post) => !unchangedPosts.has(post));
       const assessments = await assessWithTaste(request, update.shots, null);
       for (const composition of composePosts(assessments, update.allowsStory)) {
-        drafts.push(await writeDraft({ composition, moment, momentShots, replaceablePosts }));
+        drafts.push(await writeDraft({ composition, moment, writeWhyLines, replaceablePosts }));
       }
     }
   }

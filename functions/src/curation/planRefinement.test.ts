@@ -115,6 +115,14 @@ test('"no emoji" removes only the emoji', async () => {
   expect((await refine('no emoji')).post.caption).toBe('A few favourites from Yosemite Valley.');
 });
 
+test('asking for a new caption repeatedly gives a different one each time', async () => {
+  const captions = [POST.caption];
+  while (captions.length < 6) {
+    captions.push((await refine('New caption', { caption: captions.at(-1) })).post.caption);
+  }
+  expect(new Set(captions.slice(1)).size).toBe(5);
+});
+
 test('an edited caption is preserved', async () => {
   const { post, summary } = await refine('new caption', { isCaptionEdited: true });
   expect(post.caption).toBe(POST.caption);

@@ -12,7 +12,7 @@ import {
   WARM_WARMTH,
 } from './vocabulary';
 
-const MIN_THEME_COLOR_FRACTION = 0.22;
+const MIN_THEME_COLOR_FRACTION = 0.3;
 
 const formatWeekday = createTimeFormatter({ weekday: 'long' });
 const formatMonth = createTimeFormatter({ month: 'long' });
@@ -34,10 +34,15 @@ export function listCaptionPhrases(request: CaptionRequest): CaptionPhrases {
   const generalOpenings = request.town
     ? listTownOpenings(facts, request.town)
     : listPlacelessOpenings(facts);
+  const shortestOpening = `${request.town?.isInside ? request.town.name : weekday}.`;
   // Days are curated concurrently, so the date varies the wording before `usedCaptions` can.
   const dayNumber = Date.parse(getLocalDate(start)) / DAY_MS;
   return {
-    openings: [...listLightOpenings(facts), ...rotate(generalOpenings, dayNumber)].map(upperFirst),
+    openings: [
+      ...listLightOpenings(facts),
+      ...rotate(generalOpenings, dayNumber),
+      shortestOpening,
+    ].map(upperFirst),
     additions: compact([
       slideCount > 1 && `Couldn’t pick just one, so here are ${formatCount(slideCount)}.`,
       colors.length > 0 && `A lot of ${colors.join(' and ')} in this one.`,
@@ -86,7 +91,10 @@ function listLightOpenings({ isAfterDark, isWarm, colors, where, weekday, period
   return compact([
     isAfterDark && (where ? `After dark${where}.` : `${weekday}, after dark.`),
     isWarm && period === 'evening' && `Warm evening light${where}.`,
-    isWarm && !isAfterDark && `All the warm tones${where || ` of ${weekday}`}.`,
+    isWarm &&
+      !isAfterDark &&
+      (where ? `Warm tones all round${where}.` : `${weekday} in warm tones.`),
+    period === 'evening' && where !== '' && `An evening${where}.`,
     colors.length === 2 && `${colors.join(' and ')}${where || ` kind of ${weekday}`}.`,
   ]);
 }
@@ -99,12 +107,12 @@ function listTownOpenings(facts: Facts, town: NonNullable<CaptionRequest['town']
     `${weekday}${period === 'day' ? '' : ` ${period}`}${where}.`,
     isCarousel ? `Postcards from ${source}.` : `A postcard from ${source}.`,
     town.isInside ? `${town.name} in ${month}.` : `Out${where}.`,
-    isCarousel ? `A few favourites from ${source}.` : `A quick one from ${source}.`,
+    town.isInside && (isCarousel ? `A few favourites from ${source}.` : `Hello from ${source}.`),
     colors[0] && `So much ${colors[0]}${where}.`,
     `One ${month} ${period}${where}.`,
     hourCount >= 2 && `${formatCount(hourCount)} hours${where}, well spent.`,
     isCarousel ? `Scenes from a ${weekday}${where}.` : `Meanwhile,${where}.`,
-    `${source}.`,
+    town.isInside ? `${town.name}, lately.` : `${source}.`,
   ]);
 }
 
@@ -124,7 +132,7 @@ function listPlacelessOpenings({ weekday, period, month, slideCount, colors }: F
     `Things that caught my eye on ${weekday}.`,
     colors[0] && `A very ${colors[0]} ${weekday}.`,
     `${weekday} in ${formatCount(slideCount)} pictures.`,
-    `Small things from a ${weekday} in ${month}.`,
+    `Notes from a ${weekday} in ${month}.`,
     `${time}, as seen by my camera roll.`,
     `${weekday} things.`,
   ]);

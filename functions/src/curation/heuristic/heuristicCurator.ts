@@ -7,7 +7,12 @@ import { type ParsedNote, parseNote } from './parseNote';
 import { writeCaption } from './writeCaption';
 
 /** What makes a technically good photo stand out in a feed, before the user's own taste. */
-const APPEAL_WEIGHTS: TraitWeights = { colorfulness: 1, contrast: 0.5 };
+const APPEAL_WEIGHTS: TraitWeights = {
+  colorfulness: 1,
+  sharpness: 0.3,
+  brightness: 0.2,
+  contrast: 0.1,
+};
 const QUALITY_SHARE = 0.6;
 const DOCUMENT_SCORE_FACTOR = 0.2;
 /** Keeps the takes of one shot in their measured order. */
@@ -32,6 +37,7 @@ function assessShots({ shots, rules, note }: AssessmentRequest): Assessment[] {
         asset,
         shot,
         score: getScore(shot.takes[0]) * RETAKE_SCORE_FACTOR ** index,
+        isPostable: !asset.analysis.isDocument,
         noteMatch: getNoteMatch(asset, parsedNote),
         subjectCenter: null,
         whyLine: null,

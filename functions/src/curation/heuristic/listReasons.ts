@@ -1,7 +1,8 @@
 import { compact, maxBy, sortBy, upperFirst } from 'es-toolkit';
 import type { Shot } from '../Curator';
-import { getTraitMatch, getTraitValue, type Trait, type TraitWeights } from '../learning/traits';
+import { getTraitMatch, getTraitValue, type TraitWeights } from '../learning/traits';
 import type { MeasuredAsset } from '../MeasuredAsset';
+import { TRAIT_TEXTS } from './traitTexts';
 import {
   DARK_BRIGHTNESS,
   formatClockTime,
@@ -12,7 +13,7 @@ import {
 } from './vocabulary';
 
 /** A true statement about one asset. A post avoids repeating a `topic`. */
-export interface Reason {
+interface Reason {
   topic: string;
   text: string;
 }
@@ -20,65 +21,11 @@ export interface Reason {
 const MIN_COMPARED_SHOT_COUNT = 3;
 const MIN_TASTE_MATCH = 0.3;
 /** In standard deviations: how far from an everyday photo a trait must be to be mentioned. */
-const NOTABLE_TRAIT_VALUE = 0.7;
-
-/** `extreme` is said of the moment's most extreme shot, and `notable` of any other. */
-const TRAIT_TEXTS: { trait: Trait; sign: 1 | -1; extreme: string; notable: string }[] = [
-  {
-    trait: 'colorfulness',
-    sign: 1,
-    extreme: 'The most colourful shot you took here',
-    notable: 'Rich colour that stands out in a feed',
-  },
-  {
-    trait: 'warmth',
-    sign: 1,
-    extreme: 'The warmest tones of any shot here',
-    notable: 'Warm tones that glow on a small screen',
-  },
-  {
-    trait: 'contrast',
-    sign: 1,
-    extreme: 'The boldest light and shade you caught here',
-    notable: 'Strong contrast between light and shade',
-  },
-  {
-    trait: 'detail',
-    sign: -1,
-    extreme: 'The calmest frame you took here, with room to breathe',
-    notable: 'A simple, uncluttered frame',
-  },
-  {
-    trait: 'brightness',
-    sign: 1,
-    extreme: 'The brightest shot you took here',
-    notable: 'Bright and full of light',
-  },
-  {
-    trait: 'detail',
-    sign: 1,
-    extreme: 'More texture than any other shot here',
-    notable: 'Packed with texture, worth a closer look',
-  },
-  {
-    trait: 'sharpness',
-    sign: 1,
-    extreme: 'The crispest shot you took here',
-    notable: 'Crisp, with the fine detail intact',
-  },
-  {
-    trait: 'brightness',
-    sign: -1,
-    extreme: 'The darkest, moodiest shot you took here',
-    notable: 'Deep shadows give it some mood',
-  },
-  {
-    trait: 'colorfulness',
-    sign: -1,
-    extreme: 'The quietest colours of any shot here',
-    notable: 'Soft, muted colours',
-  },
-];
+const MIN_TRAIT_VALUE = 0.7;
+const MIN_COLOR_FRACTION = 0.22;
+/** Above a half with a margin, because the crop hides part of the image. */
+const DOMINANT_COLOR_FRACTION = 0.55;
+const MIN_BRIGHTNESS_DIFFERENCE = 0.03;
 
 /**
  * Returns a function that lists the reasons for a take, most specific first. Comparisons are
@@ -89,40 +36,45 @@ export function createReasonLister(shots: Shot[], tasteWeights: TraitWeights) {
     shots.map(({ takes }) => takes[0]),
     ['takenAt']
   );
-  const canCompare = shots.length >= MIN_COMPARED_SHOT_COUNT;
-  const traitTexts = TRAIT_TEXTS.map((entry) => {
-    const getValue = (asset: MeasuredAsset) =>
-      entry.sign * getTraitValue(asset.analysis, entry.trait);
-    const extremeAsset = maxBy(bestTakes, ({ analysis }) => entry.sign * analysis[entry.trait]);
-    return { ...entry, getValue, extremeAsset, topic: `${entry.trait}:${entry.sign}` };
-  });
+  const rivals = shots.length >= MIN_COMPARED_SHOT_COUNT ? bestTakes : [];
+  const traitTexts = TRAIT_TEXTS.map((entry) => ({
+    ...entry,
+    topic: `${entry.trait}:${entry.sign}`,
+    extremeAsset: maxBy(rivals, ({ analysis }) => entry.sign * analysis[entry.trait]),
+  }));
 
   return (asset: MeasuredAsset, shot: Shot): Reason[] => {
     const { analysis } = asset;
     const time = formatClockTime(asset);
-    const extremes = traitTexts
-      .filter(({ extremeAsset, getValue }) => extremeAsset === asset && getValue(asset) > 0)
-      .map(({ topic, extreme }) => ({ topic, text: extreme }));
-    const notables = traitTexts
-      .filter(({ getValue }) => getValue(asset) > NOTABLE_TRAIT_VALUE)
-      .sort((first, second) => second.getValue(asset) - first.getValue(asset))
-      .map(({ topic, notable }) => ({ topic, text: notable }));
+    if (analysis.isDocument)
+      return [{ topic: 'document', text: `Looks like paperwork, from ${time}` }];
+    const traits = traitTexts
+      .map((entry) => ({ ...entry, value: entry.sign * getTraitValue(analysis, entry.trait) }))
+      .filter(({ value }) => value >= MIN_TRAIT_VALUE)
+      .sort((first, second) => second.value - first.value);
+    const [mainColor] = listMainColors(analysis.colorFractions, MIN_COLOR_FRACTION);
     return compact([
       describeVideo(asset),
       describeTake(asset, shot),
       describeLight(asset),
-      ...(canCompare ? extremes : []),
+      describeRareColor(asset, rivals),
+      ...traits
+        .filter(({ extremeAsset }) => extremeAsset === asset)
+        .map(({ topic, extreme }) => ({ topic, text: extreme })),
       describeColors(asset),
       getTraitMatch(analysis, tasteWeights) > MIN_TASTE_MATCH && {
         topic: 'taste',
         text: 'It has the look of the photos you tend to keep',
       },
-      ...notables,
-      canCompare &&
-        asset === bestTakes[0] && { topic: 'start', text: `Where it all started, at ${time}` },
-      canCompare &&
-        asset === bestTakes.at(-1) && { topic: 'end', text: `One last look, at ${time}` },
+      ...traits.map(({ topic, notable }) => ({ topic: `${topic}:notable`, text: notable })),
+      asset === rivals[0] && { topic: 'start', text: `Where it all started, at ${time}` },
+      asset === rivals.at(-1) && { topic: 'end', text: `One last look, at ${time}` },
       shots.length === 1 && { topic: 'single', text: `A moment on its own, at ${time}` },
+      mainColor && { topic: mainColor, text: `The ${mainColor} gives it a lift` },
+      analysis.height > analysis.width && {
+        topic: 'upright',
+        text: 'Shot upright, which suits a phone screen',
+      },
     ]);
   };
 }
@@ -131,21 +83,26 @@ function describeVideo({ kind, durationSec }: MeasuredAsset): Reason | null {
   if (kind !== 'video') return null;
   const seconds = Math.round(durationSec ?? 0);
   const length = seconds > 1 ? `${upperFirst(formatCount(seconds))} seconds` : 'A moment';
-  return { topic: 'video', text: `${length} of movement that a photo can’t show` };
+  return { topic: `video:${seconds}`, text: `${length} of movement that a photo can’t show` };
 }
 
 function describeTake(asset: MeasuredAsset, { takes }: Shot): Reason | null {
-  if (takes.length === 1) return null;
-  const isSharpest = takes.every(
-    (take) => take === asset || take.analysis.sharpness < asset.analysis.sharpness
-  );
-  const count = formatCount(takes.length);
-  if (isSharpest) {
-    const text = `The ${takes.length === 2 ? 'sharper' : 'sharpest'} of ${count} takes`;
-    return { topic: 'take', text };
+  const others = takes.filter((take) => take !== asset).map(({ analysis }) => analysis);
+  if (others.length === 0) return null;
+  const { sharpness, brightness } = asset.analysis;
+  const describe = (comparative: string, superlative: string, detail = '') => {
+    const adjective = takes.length === 2 ? comparative : superlative;
+    const text = `The ${adjective} of ${formatCount(takes.length)} takes${detail}`;
+    return { topic: text, text };
+  };
+  if (others.every((other) => other.sharpness < sharpness)) return describe('sharper', 'sharpest');
+  if (asset === takes[0]) return describe('better', 'best', ' for focus and exposure');
+  if (others.every((other) => other.brightness + MIN_BRIGHTNESS_DIFFERENCE < brightness)) {
+    return describe('brighter', 'brightest');
   }
   const number = sortBy(takes, ['takenAt', 'id']).indexOf(asset) + 1;
-  return { topic: 'retake', text: `Take ${formatCount(number)} of ${count}` };
+  const text = `Take ${formatCount(number)} of ${formatCount(takes.length)}, at ${formatClockTime(asset)}`;
+  return { topic: text, text };
 }
 
 function describeLight(asset: MeasuredAsset): Reason | null {
@@ -159,15 +116,25 @@ function describeLight(asset: MeasuredAsset): Reason | null {
     : null;
 }
 
+/** Finds a main color of which every other shot has less than half as much. */
+function describeRareColor(asset: MeasuredAsset, rivals: MeasuredAsset[]): Reason | null {
+  if (!rivals.includes(asset)) return null;
+  const fractions = asset.analysis.colorFractions;
+  const color = listMainColors(fractions, MIN_COLOR_FRACTION).find((name) =>
+    rivals.every(
+      (rival) => rival === asset || rival.analysis.colorFractions[name] < fractions[name] / 2
+    )
+  );
+  return color ? { topic: 'rare-color', text: `The only shot here with this much ${color}` } : null;
+}
+
 function describeColors({ analysis: { colorFractions } }: MeasuredAsset): Reason | null {
-  const [first, second] = listMainColors(colorFractions, 0.15);
+  const [first, second] = listMainColors(colorFractions, MIN_COLOR_FRACTION);
   if (!first) return null;
-  if (colorFractions[first] > 0.5) {
+  if (colorFractions[first] > DOMINANT_COLOR_FRACTION) {
     return { topic: first, text: `${upperFirst(first)} fills most of the frame` };
   }
-  if (second) {
-    const topic = [first, second].sort().join();
-    return { topic, text: `${upperFirst(first)} set against ${second}` };
-  }
-  return { topic: first, text: `A good sweep of ${first}` };
+  if (!second) return null;
+  const topic = [first, second].sort().join();
+  return { topic, text: `${upperFirst(first)} and ${second} play off each other` };
 }

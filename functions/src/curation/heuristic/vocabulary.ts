@@ -4,7 +4,7 @@ import type { ColorName, ImageAnalysis } from '../analysis/ImageAnalysis';
 /** Below this mean luminance an image looks like night. */
 export const DARK_BRIGHTNESS = 0.25;
 /** Above this warmth the color cast is obvious. */
-export const WARM_WARMTH = 0.3;
+export const WARM_WARMTH = 0.45;
 
 const NUMBER_WORDS = 'zero one two three four five six seven eight nine ten'.split(' ');
 /** Nobody picks a photo for its greys. */
@@ -16,7 +16,7 @@ export function getDayPeriod(captureTime: CaptureTime): DayPeriod {
   const hour = getWallClock(captureTime).getUTCHours();
   if (hour < 4 || hour >= 22) return 'night';
   if (hour < 12) return 'morning';
-  return hour < 17 ? 'afternoon' : 'evening';
+  return hour < 18 ? 'afternoon' : 'evening';
 }
 
 /** Formats the wall clock at the capture location. */

@@ -55,8 +55,14 @@ function editCaption(caption: string, edit: CaptionEdit, request: CaptionRequest
       return replaceProse((prose) => countWords(prose) < wordCount);
     case 'lengthen':
       return replaceProse((prose) => countWords(prose) > wordCount + 3);
-    case 'rewrite':
-      return applyVoice(chooseProse(request), request);
+    case 'rewrite': {
+      // Continuing after the current opening makes repeated requests cycle through all of them.
+      const { openings } = listCaptionPhrases(request);
+      const index = openings.map(getCaptionKey).indexOf(getCaptionKey(caption));
+      const earlierOpenings = index < openings.length - 1 ? openings.slice(0, index + 1) : [];
+      const usedCaptions = new Set([...request.usedCaptions, ...earlierOpenings]);
+      return applyVoice(chooseProse({ ...request, usedCaptions }), request);
+    }
     case 'lower-case':
       return caption.toLowerCase();
     case 'remove-emoji':

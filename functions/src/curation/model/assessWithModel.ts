@@ -16,6 +16,7 @@ const MAX_ASSESSED_TAKE_COUNT = 3;
 const MODEL_IMAGE_EDGE_PX = 1024;
 /** The model judges content; measurement sees blur better than a downscaled copy shows it. */
 const MODEL_SCORE_SHARE = 0.75;
+const MIN_POSTABLE_SCORE = 0.2;
 /** A claim about position becomes false when the user reorders the slides. */
 const POSITION_CLAIM_PATTERN =
   /\b(opener|(opens|closes|ends|starts) the (set|post|carousel)|(first|last|next|final) slide|(the|as a) cover\b(?! of))/i;
@@ -119,6 +120,7 @@ function applyVerdict(assessment: Assessment, verdict: Verdict): Assessment {
     ...assessment,
     score:
       MODEL_SCORE_SHARE * clamp(verdict.score, 0, 1) + (1 - MODEL_SCORE_SHARE) * assessment.score,
+    isPostable: verdict.score >= MIN_POSTABLE_SCORE,
     noteMatch: clamp(verdict.noteMatch, 0, 1),
     subjectCenter: pointSchema.safeParse(verdict.subjectCenter).data ?? null,
     whyLine: isValidWhyLine ? whyLine : null,

@@ -1,4 +1,5 @@
 import { type Coordinates, getDistanceKm } from '@domain/coordinates';
+import { upperFirst } from 'es-toolkit';
 import { MAX_STEP_KM } from '../planning/groupMoments';
 import { findTown, type Town } from './gazetteer';
 
@@ -50,7 +51,7 @@ function listLabels(town: Town, location: Coordinates): string[] {
   return [
     `${prefix}${name}`,
     `${prefix}${districtName}`,
-    isInside ? `${name}, ${direction} side` : `Near ${name}, to the ${direction}`,
+    isInside ? `${name}, ${direction} side` : `${upperFirst(direction)} of ${name}`,
     `${distanceKm} km ${direction} of ${name}`,
   ];
 }

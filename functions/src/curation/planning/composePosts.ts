@@ -1,7 +1,7 @@
 import type { Aspect } from '@domain/crop';
 import { MAX_CAROUSEL_SLIDE_COUNT, MIN_CAROUSEL_SLIDE_COUNT } from '@domain/limits';
 import type { Post } from '@domain/post';
-import { difference, maxBy, uniq, uniqBy } from 'es-toolkit';
+import { difference, maxBy, partition, uniq, uniqBy } from 'es-toolkit';
 import type { Assessment } from '../Curator';
 import { chooseCarouselAspect, getRetention } from './cropping';
 import { orderSlides, selectVaried } from './selectSlides';
@@ -13,7 +13,8 @@ const MIN_ASSET_COUNT_WITH_ALTERNATIVE = 4;
 /** The slide count grows with the square root of the shot count: 5 of 6, 7 of 10, 20 of 80. */
 const SLIDE_COUNT_FACTOR = 2.2;
 const MIN_UNUSED_SHOT_COUNT_FOR_STORY = 3;
-const MIN_EXTRA_STORY_QUALITY = 0.5;
+/** A wide scene that loses more of its subject than this is better left to Swap. */
+const MIN_EXTRA_STORY_RETENTION = 0.6;
 const STORY_RETENTION_WEIGHT = 0.5;
 
 export interface Composition {
@@ -25,23 +26,25 @@ export interface Composition {
 
 /** Divides `assessments` (best first) between a carousel and a story; no asset is in both. */
 export function composePosts(assessments: Assessment[], allowsStory: boolean): Composition[] {
-  const bestTakes = uniqBy(assessments, ({ shot }) => shot);
+  const postable = assessments.filter(({ isPostable }) => isPostable);
+  const bestTakes = uniqBy(postable.length > 0 ? postable : assessments, ({ shot }) => shot);
   if (bestTakes.length < MIN_CAROUSEL_SLIDE_COUNT) {
     return allowsStory ? bestTakes.map((pick) => composeStory(pick, assessments)) : [];
   }
   const picks = selectVaried(bestTakes, getSlideCount(bestTakes.length, assessments.length));
   const storyPick = allowsStory ? chooseExtraStory(difference(bestTakes, picks)) : undefined;
+  const [storyTakes, carouselTakes] = partition(
+    assessments,
+    ({ shot }) => shot === storyPick?.shot
+  );
   const aspect = chooseCarouselAspect(picks);
   const carousel: Composition = {
     type: 'carousel',
     aspect,
     slides: orderSlides(picks, aspect),
-    alternatives: chooseAlternatives(
-      picks,
-      assessments.filter(({ shot }) => shot !== storyPick?.shot)
-    ),
+    alternatives: chooseAlternatives(picks, carouselTakes),
   };
-  return storyPick ? [carousel, composeStory(storyPick, assessments)] : [carousel];
+  return storyPick ? [carousel, composeStory(storyPick, storyTakes)] : [carousel];
 }
 
 function getSlideCount(shotCount: number, assetCount: number): number {
@@ -56,16 +59,14 @@ function chooseExtraStory(unusedTakes: Assessment[]): Assessment | undefined {
   if (unusedTakes.length < MIN_UNUSED_SHOT_COUNT_FOR_STORY) return undefined;
   return maxBy(
     unusedTakes.filter(
-      ({ asset: { analysis } }) =>
-        analysis.qualityScore >= MIN_EXTRA_STORY_QUALITY && !analysis.isDocument
+      (take) => take.isPostable && getRetention(take, '9:16') >= MIN_EXTRA_STORY_RETENTION
     ),
     (take) => take.score + STORY_RETENTION_WEIGHT * getRetention(take, '9:16')
   );
 }
 
 function composeStory(pick: Assessment, assessments: Assessment[]): Composition {
-  const takes = assessments.filter(({ shot }) => shot === pick.shot);
-  const alternatives = chooseAlternatives([pick], takes);
+  const alternatives = chooseAlternatives([pick], assessments);
   return { type: 'story', aspect: '9:16', slides: [pick], alternatives };
 }
 

@@ -2,12 +2,12 @@ import type { Coordinates } from '@domain/coordinates';
 import type { Aspect } from '@domain/crop';
 import type { Candidate, Moment, Post } from '@domain/post';
 import { maxBy, pick } from 'es-toolkit';
-import type { Assessment, CurationContext, Shot } from '../Curator';
+import type { CurationContext } from '../Curator';
 import type { PostDraft } from '../PostDraft';
 import { getCaptionPlace } from '../places/getCaptionPlace';
 import type { Composition } from './composePosts';
 import { createId } from './createId';
-import { createWhyLineWriter } from './createWhyLineWriter';
+import type { DescribedAssessment, WhyLineWriter } from './createWhyLineWriter';
 import { getCrop } from './cropping';
 
 interface DayContext extends CurationContext {
@@ -19,8 +19,7 @@ interface DayContext extends CurationContext {
 interface DraftRequest {
   composition: Composition;
   moment: Moment;
-  /** Every shot of the moment, which why-lines compare with. */
-  momentShots: Shot[];
+  writeWhyLines: WhyLineWriter;
   /** Untouched posts that the draft may update in place. */
   replaceablePosts: Post[];
 }
@@ -36,7 +35,7 @@ export function createDraftWriter(context: DayContext) {
   ]);
 
   return async (request: DraftRequest): Promise<PostDraft> => {
-    const { composition, moment, momentShots, replaceablePosts } = request;
+    const { composition, moment, writeWhyLines, replaceablePosts } = request;
     const { type, aspect } = composition;
     const previous = findPreviousPost(
       composition,
@@ -47,8 +46,8 @@ export function createDraftWriter(context: DayContext) {
       if (!context.usedCaptions.includes(previous.caption)) usedCaptions.delete(previous.caption);
     }
 
-    const writeWhyLine = createWhyLineWriter(momentShots, profile.tasteWeights);
-    const picks = composition.slides.map((item) => ({ ...item, whyLine: writeWhyLine(item) }));
+    const described = writeWhyLines([...composition.slides, ...composition.alternatives]);
+    const picks = described.slice(0, composition.slides.length);
     const caption = await curator.writeCaption({
       ...(await getCaptionPlace(moment.centroid, homeLocation)),
       type,
@@ -70,13 +69,11 @@ export function createDraftWriter(context: DayContext) {
       location: moment.centroid,
       aspect,
       slides: picks.map((item) => ({
-        ...toCandidate(item, aspect, item.whyLine),
+        ...toCandidate(item, aspect),
         id: createId('slide', item.asset.id, usedSlideIds),
         isKept: false,
       })),
-      alternatives: composition.alternatives.map((item) =>
-        toCandidate(item, aspect, writeWhyLine(item))
-      ),
+      alternatives: described.slice(picks.length).map((item) => toCandidate(item, aspect)),
       caption,
     };
   };
@@ -90,8 +87,8 @@ function findPreviousPost({ type, slides }: Composition, posts: Post[]): Post | 
   );
 }
 
-function toCandidate(assessment: Assessment, aspect: Aspect, whyLine: string): Candidate {
-  const { asset, shot } = assessment;
+function toCandidate(assessment: DescribedAssessment, aspect: Aspect): Candidate {
+  const { asset, shot, whyLine } = assessment;
   return {
     ...pick(asset, ['kind', 'takenAt', 'utcOffsetMinutes', 'location', 'durationSec']),
     ...pick(asset.analysis, ['width', 'height']),

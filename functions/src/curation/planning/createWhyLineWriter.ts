@@ -1,51 +1,51 @@
-import { lowerFirst, sortBy } from 'es-toolkit';
+import { sortBy } from 'es-toolkit';
 import type { Assessment, Shot } from '../Curator';
 import { createReasonLister } from '../heuristic/listReasons';
 import { formatClockTime } from '../heuristic/vocabulary';
 import type { TraitWeights } from '../learning/traits';
 
-/**
- * Returns a function that never gives the same why-line twice. Earlier calls get the more
- * specific lines, so call it for slides before alternatives.
- */
-export function createWhyLineWriter(shots: Shot[], tasteWeights: TraitWeights) {
+export type DescribedAssessment = Assessment & { whyLine: string };
+
+/** Gives one post's assets distinct why-lines. Earlier assets get the more specific ones. */
+export type WhyLineWriter = (assessments: Assessment[]) => DescribedAssessment[];
+
+/** `shots` are all the shots of the moment, which why-lines compare with. */
+export function createWhyLineWriter(shots: Shot[], tasteWeights: TraitWeights): WhyLineWriter {
   const listReasons = createReasonLister(shots, tasteWeights);
   const takes = sortBy(
     shots.flatMap((shot) => shot.takes),
     ['takenAt', 'id']
   );
-  const usedTopics = new Set<string>();
-  const usedLines = new Set<string>();
 
-  function listLines({ asset, shot }: Assessment): { text: string; topics: string[] }[] {
+  /** Yields lines from the best to the plainest, each with the topic that it uses up. */
+  function* generateLines({ asset, shot, whyLine }: Assessment, usedTopics: Set<string>) {
+    if (whyLine) yield { text: whyLine };
     const reasons = listReasons(asset, shot);
-    const unusedReasons = reasons.filter(({ topic }) => !usedTopics.has(topic));
-    const time = formatClockTime(asset);
+    for (const { text, topic } of reasons) {
+      if (!usedTopics.has(topic)) yield { text: `${text}.`, topic };
+    }
     const [first, second] = reasons;
-    return [
-      ...unusedReasons.map(({ topic, text }) => ({ text, topics: [topic] })),
-      ...(first && second
-        ? [{ text: `${first.text}; ${lowerFirst(second.text)}`, topics: [] }]
-        : []),
-      ...reasons
-        .filter(({ text }) => !text.includes(time))
-        .map(({ text }) => ({ text: `${text}, at ${time}`, topics: [] })),
-      { text: `How it looked at ${time}`, topics: [] },
-    ];
+    if (first && second) yield { text: `${first.text}. ${second.text}.` };
+    const time = formatClockTime(asset);
+    for (const { text } of reasons) {
+      if (!text.includes(time)) yield { text: `${text}, at ${time}.` };
+    }
+    yield { text: `How it looked at ${time}.` };
   }
 
-  return (assessment: Assessment): string => {
-    const { asset, whyLine } = assessment;
-    const lines = [
-      ...(whyLine ? [{ text: whyLine, topics: [] }] : []),
-      ...listLines(assessment).map(({ text, topics }) => ({ text: `${text}.`, topics })),
-    ];
-    const { text, topics } = lines.find((line) => !usedLines.has(line.text.toLowerCase())) ?? {
-      text: `Number ${takes.indexOf(asset) + 1} of the ${takes.length} good ones you took here.`,
-      topics: [],
-    };
-    usedLines.add(text.toLowerCase());
-    for (const topic of topics) usedTopics.add(topic);
-    return text;
+  return (assessments) => {
+    const usedTopics = new Set<string>();
+    const usedLines = new Set<string>();
+    return assessments.map((assessment) => {
+      for (const { text, topic } of generateLines(assessment, usedTopics)) {
+        if (usedLines.has(text.toLowerCase())) continue;
+        usedLines.add(text.toLowerCase());
+        if (topic) usedTopics.add(topic);
+        return { ...assessment, whyLine: text };
+      }
+      const number = takes.indexOf(assessment.asset) + 1;
+      const whyLine = `Number ${number} of the ${takes.length} good ones you took here.`;
+      return { ...assessment, whyLine };
+    });
   };
 }

@@ -1,4 +1,4 @@
-import { maxBy, sortBy } from 'es-toolkit';
+import { maxBy, meanBy, sortBy } from 'es-toolkit';
 import { getColorOverlap } from '../analysis/similarity';
 import type { Assessment } from '../Curator';
 import { getRetention } from './cropping';
@@ -6,7 +6,9 @@ import { getRetention } from './cropping';
 const SIMILARITY_PENALTY = 0.4;
 /** Lets a carousel include a video although keyframes measure worse than photos. */
 const FIRST_VIDEO_BONUS = 0.15;
-const COVER_RETENTION_WEIGHT = 0.2;
+const COVER_RETENTION_WEIGHT = 0.1;
+/** A cover should look like the post that it stands for. */
+const COVER_TYPICALITY_WEIGHT = 0.4;
 /** Above this similarity two slides are kept apart if the sequence allows it. */
 const SIMILAR_NEIGHBOR_THRESHOLD = 0.7;
 
@@ -37,7 +39,10 @@ export function orderSlides(picks: Assessment[], aspect: '4:5' | '1:1'): Assessm
   const photos = picks.filter((pick) => !isVideo(pick));
   let next = maxBy(
     photos.length > 0 ? photos : picks,
-    (pick) => pick.score + COVER_RETENTION_WEIGHT * getRetention(pick, aspect)
+    (pick) =>
+      pick.score +
+      COVER_RETENTION_WEIGHT * getRetention(pick, aspect) +
+      COVER_TYPICALITY_WEIGHT * meanBy(picks, (other) => comparePicks(pick, other))
   );
   let remaining = sortBy(picks, [({ asset }) => asset.takenAt]);
   const sequence: Assessment[] = [];

@@ -60,12 +60,12 @@ function removeSlide(post: Post, assessments: Assessments): Post | null {
   return { ...applyPostChange(post, { type: 'remove', slideId: weakest.id }), rejectedAssetIds };
 }
 
-/** Omits what the user rejected, what a rule excludes, and retakes of the other slides. */
+/** Omits what the user rejected, what is excluded or not postable, and retakes of the other slides. */
 function listOptions(post: Post, replacedSlide: Slide | null, assessments: Assessments) {
   const otherSlides = post.slides.filter(({ id }) => id !== replacedSlide?.id);
   return post.alternatives.filter(
     ({ assetId, takeGroupId }) =>
-      assessments.has(assetId) &&
+      assessments.get(assetId)?.isPostable &&
       !post.rejectedAssetIds.includes(assetId) &&
       !otherSlides.some((slide) => slide.takeGroupId === takeGroupId)
   );
