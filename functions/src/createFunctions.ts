@@ -12,7 +12,7 @@ import { TASK_TIMEOUT_SEC } from './jobs/dayLease';
 import type { PublicContext, ServerContext, ServerDependencies, Task } from './ServerContext';
 
 /** Returns the context of the default Firebase app, which the entry point has initialized. */
-export function createServerContext(dependencies: ServerDependencies): ServerContext {
+function createServerContext(dependencies: ServerDependencies): ServerContext {
   return {
     ...dependencies,
     db: getFirestore(),

@@ -1,7 +1,7 @@
 import type { Post } from '@domain/post';
 import { isSubscribed } from '@domain/user';
 import { difference, isEqual, sortBy } from 'es-toolkit';
-import type { Transaction } from 'firebase-admin/firestore';
+import type { Timestamp, Transaction } from 'firebase-admin/firestore';
 import type { MeasuredAsset } from '../curation/MeasuredAsset';
 import type { DayPlan } from '../curation/planDay';
 import { readAll, readByIds, readFields } from '../queries';
@@ -11,6 +11,7 @@ import { type DayLease, releaseLease } from './dayLease';
 import type { PostOrigin, StoredJob } from './documents';
 import { mergePosts } from './mergePosts';
 import { type DayInput, getPayingJobs } from './readDay';
+import { isCaptionTaken } from './usedCaptions';
 
 interface PlannedDay {
   input: DayInput;
@@ -18,25 +19,31 @@ interface PlannedDay {
   /** The posts that the plan was made against. */
   existingPosts: Post[];
   editedAssets: MeasuredAsset[];
+  /** When other days' captions were read. Absent if no curator ran. */
+  captionsReadTime?: Timestamp;
 }
 
 /**
  * Writes the plan and releases the lease in one transaction. The plan is dropped if the user
- * changed a post or a paying job ended meanwhile. Returns true if the day must run again.
+ * changed a post, a paying job ended or another day took one of its captions meanwhile. Returns
+ * true if the day must run again.
  */
 export function commitPlan(context: ServerContext, lease: DayLease, planned: PlannedDay) {
-  const { input, plan } = planned;
+  const { input, plan, captionsReadTime } = planned;
+  const captions = plan.posts.map(({ caption }) => caption);
   const references = getUserReferences(context.db, lease.user.id);
   const payingJobs = getPayingJobs(input);
   const jobIds = payingJobs.map(({ id }) => id);
 
   return releaseLease(context, lease, async (transaction, user) => {
-    const [posts, moments, jobs] = await Promise.all([
+    const [posts, moments, jobs, repeatsCaption] = await Promise.all([
       readAll(references.posts.where('date', '==', input.date), transaction),
       readFields(references.moments.where('date', '==', input.date), ['id'], transaction),
       readByIds(references.jobs, jobIds, transaction),
+      captionsReadTime && isCaptionTaken(references.posts, captions, captionsReadTime, transaction),
     ]);
     if (
+      repeatsCaption ||
       jobIds.some((id) => jobs.get(id)?.finalState !== null) ||
       !isEqual(getSelections(posts), getSelections(planned.existingPosts))
     ) {

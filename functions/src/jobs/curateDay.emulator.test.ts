@@ -141,6 +141,25 @@ describe('when a day gains photos', () => {
   });
 });
 
+test('days that run in parallel do not repeat a caption', async () => {
+  const { loadCurator } = context;
+  const otherDay = buildPhotos(2, { daysAgo: 2 });
+  let hasRunOtherDay = false;
+  context.loadCurator = async (request) => ({
+    ...(await loadCurator(request)),
+    writeCaption: async ({ usedCaptions }) => {
+      if (!hasRunOtherDay) {
+        hasRunOtherDay = true;
+        await curate(otherDay);
+      }
+      return usedCaptions.has('First') ? 'Second' : 'First';
+    },
+  });
+  await curate(buildPhotos(2));
+  const { posts } = await readUserState(user);
+  expect(posts.map(({ caption }) => caption).sort()).toEqual(['First', 'Second']);
+});
+
 test('a plan is dropped when its job is cancelled meanwhile', async () => {
   const { id: jobId } = await startJob(user, buildPhotos(3));
   onNextPlan = () => cancelJob(user, { jobId });

@@ -2,7 +2,7 @@ import { DAY_MS, type LocalDate } from '@domain/localDate';
 import { isEqual } from 'es-toolkit';
 import * as logger from 'firebase-functions/logger';
 import { planDay } from '../curation/planDay';
-import { readAll, readFields } from '../queries';
+import { readAll } from '../queries';
 import { getUserReferences } from '../references';
 import type { ServerContext } from '../ServerContext';
 import { commitPlan } from './commitPlan';
@@ -11,10 +11,10 @@ import { endJob } from './endJob';
 import { markJobsCurating, recordDayDone } from './jobProgress';
 import { loadCurationInput } from './loadCurationInput';
 import { type DayInput, getPayingJobs, isEdited, readDay } from './readDay';
+import { readUsedCaptions } from './usedCaptions';
 
 export const MAX_DAY_ATTEMPT_COUNT = 3;
 const FAILED_DAY_RETRY_PERIOD_MS = DAY_MS;
-const RECENT_CAPTION_COUNT = 40;
 
 /**
  * Brings one day's moments and posts up to date with its assets. Idempotent. Rejects so that the
@@ -62,10 +62,10 @@ async function planAndCommit(context: ServerContext, lease: DayLease, input: Day
   const { posts } = getUserReferences(context.db, lease.user.id);
   if (curatableAssets.length === 0) return clearDay(context, lease, input);
 
-  const [curationInput, existingPosts, recentPosts] = await Promise.all([
+  const [curationInput, existingPosts, usedCaptions] = await Promise.all([
     loadCurationInput(context, lease.user, curatableAssets),
     readAll(posts.where('date', '==', date)),
-    readFields(posts.orderBy('createdAt', 'desc').limit(RECENT_CAPTION_COUNT), ['date', 'caption']),
+    readUsedCaptions(posts, date),
     markJobsCurating(context, lease.user.id, input.jobs),
   ]);
   const editedAssets = curationInput.assets.filter(isEdited);
@@ -78,9 +78,10 @@ async function planAndCommit(context: ServerContext, lease: DayLease, input: Day
     rules,
     existingPosts,
     editedAssetIds: staleAssets.map(({ id }) => id),
-    usedCaptions: recentPosts.filter((post) => post.date !== date).map((post) => post.caption),
+    usedCaptions: usedCaptions.captions,
   });
-  return commitPlan(context, lease, { input, plan, existingPosts, editedAssets });
+  const captionsReadTime = usedCaptions.readTime;
+  return commitPlan(context, lease, { input, plan, existingPosts, editedAssets, captionsReadTime });
 }
 
 /** Cleans up after a failed job. It loads no curator, since an outage may be why the job failed. */
