@@ -15,7 +15,7 @@ import {
 
 const KEPT_SLIDE_SUMMARY = 'You kept this slide, so it stays.';
 
-export interface RefinementRequest extends CurationContext {
+interface RefinementRequest extends CurationContext {
   post: Post;
   slideId: string;
   note: string;

@@ -33,7 +33,7 @@ export const TRAIT_TEXTS: TraitText[] = [
     trait: 'warmth',
     sign: -1,
     extreme: 'The coolest tones of the bunch',
-    notable: 'Cool, clean tones',
+    notable: 'Cool tones give it a fresh, clean look',
   },
   {
     trait: 'contrast',

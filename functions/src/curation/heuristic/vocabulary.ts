@@ -10,7 +10,7 @@ const NUMBER_WORDS = 'zero one two three four five six seven eight nine ten'.spl
 /** Nobody picks a photo for its greys. */
 const NEUTRAL_COLORS: ColorName[] = ['grey', 'black', 'white', 'brown'];
 
-export type DayPeriod = 'morning' | 'afternoon' | 'evening' | 'night';
+type DayPeriod = 'morning' | 'afternoon' | 'evening' | 'night';
 
 export function getDayPeriod(captureTime: CaptureTime): DayPeriod {
   const hour = getWallClock(captureTime).getUTCHours();

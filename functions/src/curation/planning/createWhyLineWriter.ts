@@ -24,13 +24,14 @@ export function createWhyLineWriter(shots: Shot[], tasteWeights: TraitWeights): 
     for (const { text, topic } of reasons) {
       if (!usedTopics.has(topic)) yield { text: `${text}.`, topic };
     }
+    const time = formatClockTime(asset);
+    if (!usedTopics.has('time')) yield { text: `Shows how it looked at ${time}.`, topic: 'time' };
     const [first, second] = reasons;
     if (first && second) yield { text: `${first.text}. ${second.text}.` };
-    const time = formatClockTime(asset);
     for (const { text } of reasons) {
       if (!text.includes(time)) yield { text: `${text}, at ${time}.` };
     }
-    yield { text: `How it looked at ${time}.` };
+    yield { text: `Shows how it looked at ${time}.` };
   }
 
   return (assessments) => {

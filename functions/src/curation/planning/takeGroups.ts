@@ -4,7 +4,7 @@ import type { Shot } from '../Curator';
 import type { MeasuredAsset } from '../MeasuredAsset';
 
 /** Every asset of the day that shows one picture, copies and weak shots included. */
-export interface TakeGroup {
+interface TakeGroup {
   /** Best first. */
   members: MeasuredAsset[];
   /** Null if no member is usable. */
