@@ -70,7 +70,8 @@ function RuleForm({ draft, savedRule, onEdit, onDone }: RuleFormProps) {
         {savedRule && (
           <Button
             label="Delete rule"
-            variant="danger"
+            variant="secondary"
+            icon="trash-outline"
             isLoading={activity === 'deleting'}
             disabled={activity !== null}
             onPress={() => runActivity('deleting', () => deleteRule(savedRule))}

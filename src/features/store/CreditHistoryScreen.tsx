@@ -12,7 +12,6 @@ import { Skeleton } from '@/components/Skeleton';
 import { Text } from '@/components/Text';
 import { CoverFan } from '@/features/common/CoverFan';
 import { useCreditBalance, useIsOffline, useSession } from '@/features/common/SessionContext';
-import { GUTTER } from '@/theme/layout';
 import { useBottomPadding } from '@/theme/useBottomPadding';
 import { formatCount, formatNumber } from '@/utils/formatCount';
 import { formatDay, getPhoneDate } from '@/utils/formatDate';
@@ -26,7 +25,7 @@ function CreditEntryRow({ entry }: { entry: CreditEntry }) {
   const { icon, title, subject } = describeCreditEntry(entry, job);
   const isCredit = entry.delta > 0;
   return (
-    <View className="mb-2 rounded-card bg-surface">
+    <View className="mx-4 mb-2 rounded-card bg-surface">
       <ListRow
         icon={icon}
         title={title}
@@ -45,7 +44,9 @@ function EmptyHistory() {
   const isSynced = useValue(useSession().collections.creditEntries.isSynced$);
   const isOffline = useIsOffline();
   if (!isSynced && !isOffline) {
-    return range(3).map((index) => <Skeleton key={index} className="mb-2 h-[59px] rounded-card" />);
+    return range(3).map((index) => (
+      <Skeleton key={index} className="mx-4 mb-2 h-[59px] rounded-card" />
+    ));
   }
   return isSynced ? (
     <EmptyState
@@ -85,7 +86,7 @@ export function CreditHistoryScreen() {
         recycleItems
         ListEmptyComponent={<EmptyHistory />}
         style={{ flex: 1 }}
-        contentContainerStyle={{ paddingHorizontal: GUTTER, paddingTop: 8, paddingBottom }}
+        contentContainerStyle={{ paddingTop: 8, paddingBottom }}
       />
     </Screen>
   );

@@ -24,7 +24,7 @@ function StoryOffer({ post }: { post: Post }) {
   const [slide] = post.slides;
   return (
     <>
-      <View className="flex-row items-center gap-4">
+      <View className="flex-row items-start gap-4">
         <View
           className="w-[30%] overflow-hidden rounded-tile bg-raised"
           style={{ aspectRatio: STORY_RATIO }}

@@ -61,7 +61,12 @@ export function PackList({
     missingCredits > 0 ? PACK_IDS.find((id) => PACK_CREDITS[id] >= missingCredits) : null;
   return (
     <View>
-      <SectionTitle>Credit packs</SectionTitle>
+      <View className="flex-row flex-wrap items-end justify-between gap-x-3">
+        <SectionTitle>Credit packs</SectionTitle>
+        <Text variant="caption" tone="secondary" className="pb-2.5">
+          Credits never expire
+        </Text>
+      </View>
       <View className="flex-row gap-2">
         {PACK_IDS.map((packId) =>
           checkout.catalogStatus === 'loading' ? (
@@ -76,9 +81,6 @@ export function PackList({
           )
         )}
       </View>
-      <Text variant="caption" tone="secondary" className="pt-2">
-        Credits never expire. Chapters always use credits.
-      </Text>
     </View>
   );
 }

@@ -60,7 +60,7 @@ export function StoreScreen() {
             <SubscriptionCard checkout={checkout} />
           </View>
           {requiredCredits === undefined && packs}
-          <View className="flex-row flex-wrap gap-2 pt-4">
+          <View className="flex-row flex-wrap gap-2 pt-3">
             <RestoreButton checkout={checkout} />
             <Button
               label="Credit history"

@@ -21,7 +21,8 @@ export function SubscribeButton({ checkout }: { checkout: Checkout }) {
         />
       )}
       <Text variant="caption" tone="secondary" className="text-center">
-        Renews monthly until you cancel in your app store, at least a day before it renews.
+        Renews monthly until you cancel in your app store. Chapters of older photos still use
+        credits.
       </Text>
     </View>
   );

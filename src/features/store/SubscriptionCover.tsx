@@ -8,7 +8,7 @@ import { Text } from '@/components/Text';
 import { AssetImage } from '@/features/common/AssetImage';
 import { useSession } from '@/features/common/SessionContext';
 
-const COVER_RATIO = 3.1;
+const COVER_RATIO = 3.3;
 
 /** The subscription's name over the user's newest cover, or over an illustration. */
 export function SubscriptionCover({ isSubscribed }: { isSubscribed: boolean }) {
@@ -27,7 +27,7 @@ export function SubscriptionCover({ isSubscribed }: { isSubscribed: boolean }) {
       {coverAssetId ? (
         <AssetImage assetId={coverAssetId} />
       ) : (
-        <FillImage source={illustrations.ridges} />
+        <FillImage source={illustrations.coast} />
       )}
       <Scrim startFraction={0.25} />
       <Text variant="heading" tone="onImage" role="heading">

@@ -9,7 +9,7 @@ const ERROR = { icon: 'alert-circle-outline', isError: true } as const;
 export const OFFLINE_NOTICE: NoticeContent = {
   icon: 'cloud-offline-outline',
   title: 'You’re offline',
-  message: 'This is your last known balance. Reconnect to buy.',
+  message: 'Reconnect to buy or to update your balance.',
 };
 
 /** Outcomes that stay on screen, because the user has to wait or act. */
