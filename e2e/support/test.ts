@@ -7,6 +7,8 @@ const BROWSER_ONLY_PATTERNS = [
   /^Failed to load resource: the server responded with a status of 4/,
   /^Animated: `useNativeDriver` is not supported/,
   /^props\.pointerEvents is deprecated/,
+  // From findNodeHandle.web.ts of @gorhom/bottom-sheet.
+  /^could not find scrollable ref/,
   /^"(text)?shadow\*" style props are deprecated/i,
   /^\[Reanimated\] Reduced motion setting is enabled/,
 ];
