@@ -1,6 +1,6 @@
 import { type Asset, createAssetId } from '@domain/asset';
 import { MINUTE_MS } from '@domain/localDate';
-import { range } from 'es-toolkit';
+import { debounce, range } from 'es-toolkit';
 import type { BackgroundWork } from '@/services/BackgroundWork';
 import type { UploadStatus } from '@/systems/upload/UploadQueue';
 import { FakeMediaStore } from '../../FakeMediaStore';
@@ -81,11 +81,14 @@ export function createQueueScenario(items: FakeItem[], options: FakeServicesOpti
   });
   const { server } = fakes;
   const statuses: UploadStatus[] = [];
+  // As in Firestore, a burst of writes reaches the listener as one snapshot.
+  const notifyListener = debounce(() => server.update({ assets: server.documents.assets }), 0);
 
   function updateAsset(assetId: string, changes: Partial<Asset>) {
     const applyChanges = (asset: Asset) =>
       asset.id === assetId ? { ...asset, ...changes } : asset;
-    server.update({ assets: server.documents.assets.map(applyChanges) });
+    server.documents.assets = server.documents.assets.map(applyChanges);
+    notifyListener();
   }
 
   return {

@@ -1,5 +1,6 @@
 import type { Asset } from '@domain/asset';
 import { isFromOtherDevice } from '../library/assignAssetIds';
+import type { LibraryAsset } from '../library/buildLibraryAssets';
 import type { SessionScope } from '../session/SessionScope';
 import { createPersistedMap } from './createPersistedMap';
 import type { UploadDependencies } from './UploadDependencies';
@@ -12,6 +13,12 @@ type Confirmation = Pick<Asset, 'isAnalyzed' | 'version' | 'uploadState'>;
 function isReflected(confirmation: Confirmation, asset: Asset): boolean {
   if (!asset.isAnalyzed || asset.version < confirmation.version) return false;
   return confirmation.uploadState !== 'uploaded' || asset.uploadState === 'uploaded';
+}
+
+/** Orders by day first, so that each day is complete, and curated, as early as possible. */
+function compareNewestFirst({ asset: first }: UploadWork, { asset: second }: UploadWork): number {
+  if (first.date === second.date) return second.takenAt - first.takenAt;
+  return first.date < second.date ? 1 : -1;
 }
 
 /**
@@ -28,16 +35,20 @@ export async function createUploadPlan(
   /** Replies that the listener has not delivered yet. */
   const confirmations = new Map<string, Confirmation>();
   let workByAssetId = new Map<string, UploadWork>();
+  // A copy, because a reactive read for each of thousands of assets is slow.
+  let originals: LibraryAsset[] = [];
+  let originalsById = new Map<string, LibraryAsset>();
 
   const applyConfirmation = (asset: Asset): Asset =>
     confirmations.has(asset.id) ? { ...asset, ...confirmations.get(asset.id) } : asset;
 
   function findWork(asset: Asset): UploadWork | null {
+    const storedVersion = Math.max(asset.version, equivalentVersions.entries.get(asset.id) ?? 0);
+    const work = getUploadWork(asset, originalsById.get(asset.id), storedVersion);
+    if (!work || work.original) return work;
     const isOnOtherPhone =
       isFromOtherDevice(asset, account.deviceHash) && library.getLocalId(asset.id) === null;
-    if (isOnOtherPhone) return null;
-    const storedVersion = Math.max(asset.version, equivalentVersions.entries.get(asset.id) ?? 0);
-    return getUploadWork(asset, library.getAsset(asset.id), storedVersion);
+    return isOnOtherPhone ? null : work;
   }
 
   /** A restore changes modification times, so a relinked asset's first version is no edit. */
@@ -45,7 +56,7 @@ export async function createUploadPlan(
     const versions = assets.flatMap((asset): [string, number][] => {
       const isNewLink =
         isFromOtherDevice(asset, account.deviceHash) && !equivalentVersions.entries.has(asset.id);
-      const original = isNewLink && library.getAsset(asset.id);
+      const original = isNewLink && originalsById.get(asset.id);
       return original ? [[asset.id, original.version]] : [];
     });
     void equivalentVersions.setAll(versions);
@@ -63,6 +74,10 @@ export async function createUploadPlan(
     get: (assetId: string) => workByAssetId.get(assetId),
 
     refresh() {
+      if (library.getAssets() !== originals) {
+        originals = library.getAssets();
+        originalsById = new Map(originals.map((original) => [original.id, original]));
+      }
       const assets = collections.assets.documents$.peek();
       const assetsById = new Map(assets.map((asset) => [asset.id, asset]));
       for (const [assetId, confirmation] of confirmations) {
@@ -76,9 +91,7 @@ export async function createUploadPlan(
       workByAssetId = new Map(
         assets
           .flatMap((asset) => findWork(applyConfirmation(asset)) ?? [])
-          .sort(
-            (a, b) => b.asset.date.localeCompare(a.asset.date) || b.asset.takenAt - a.asset.takenAt
-          )
+          .sort(compareNewestFirst)
           .map((work) => [work.asset.id, work])
       );
       for (const { asset } of previousWork) {

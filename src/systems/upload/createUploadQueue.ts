@@ -86,6 +86,7 @@ export async function createUploadQueue(
   }
 
   function publish() {
+    publishSoon.cancel();
     if (signal.aborted) return;
     const status = buildUploadStatus({ plan, records, scheduler, meter }, getConditions());
     const { phase, uploadedCount, totalCount } = status;

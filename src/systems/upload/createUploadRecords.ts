@@ -6,7 +6,6 @@ import type { UploadWork } from './UploadWork';
 
 /** What only this phone knows about one `UploadWork`. Work that succeeds at once has no record. */
 export interface UploadRecord {
-  workKey: string;
   /** Failed attempts since the server last accepted a byte. */
   attemptCount: number;
   /** The earliest time of the next attempt; null when only the user can start one. */
@@ -20,27 +19,27 @@ export interface UploadRecord {
 
 export type UploadRecords = Awaited<ReturnType<typeof createUploadRecords>>;
 
-export function createInitialRecord(workKey: string): UploadRecord {
-  return {
-    workKey,
-    attemptCount: 0,
-    retryAt: 0,
-    problem: null,
-    isSkipped: false,
-    video: null,
-    acceptedBytes: 0,
-  };
-}
+const INITIAL_RECORD: UploadRecord = {
+  attemptCount: 0,
+  retryAt: 0,
+  problem: null,
+  isSkipped: false,
+  video: null,
+  acceptedBytes: 0,
+};
 
 export async function createUploadRecords(
   storage: UserStorage,
   removeFile: (path: string) => void
 ) {
-  const records = await createPersistedMap<UploadRecord>(storage, 'uploadRecords/');
+  const records = await createPersistedMap<UploadRecord & { workKey: string }>(
+    storage,
+    'uploadRecords/'
+  );
 
   function get({ asset, key }: UploadWork): UploadRecord {
     const record = records.entries.get(asset.id);
-    return record?.workKey === key ? record : createInitialRecord(key);
+    return record?.workKey === key ? record : INITIAL_RECORD;
   }
 
   return {
@@ -50,7 +49,7 @@ export async function createUploadRecords(
     /** Removes the record's video file if `changes` drops it. */
     update(work: UploadWork, changes: Partial<UploadRecord>): Promise<void> {
       const previousVideo = records.entries.get(work.asset.id)?.video;
-      const record = { ...get(work), ...changes };
+      const record = { ...get(work), ...changes, workKey: work.key };
       if (previousVideo && previousVideo.path !== record.video?.path)
         removeFile(previousVideo.path);
       return records.setAll([[work.asset.id, record]]);

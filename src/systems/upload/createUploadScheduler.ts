@@ -110,12 +110,15 @@ export function createUploadScheduler(scope: SessionScope, options: SchedulerOpt
   function findDueWork(): UploadWork[] {
     const now = scope.getNow();
     const dueWork: UploadWork[] = [];
+    const canStart = (part: MediaPart) => isAllowed(part) && !storageGuard.isBlocked(part);
+    const startableParts = { image: canStart('image'), video: canStart('video') };
+    const probeTime = breaker.getProbeTime();
     let nextStartAt = Number.POSITIVE_INFINITY;
     for (const work of plan.getAll()) {
-      if (tasks.has(work.asset.id) || !isAllowed(work.part)) continue;
+      if (tasks.has(work.asset.id) || !startableParts[work.part]) continue;
       const { retryAt } = records.get(work);
-      if (retryAt === null || storageGuard.isBlocked(work.part)) continue;
-      const startAt = Math.max(retryAt, breaker.getProbeTime());
+      if (retryAt === null) continue;
+      const startAt = Math.max(retryAt, probeTime);
       if (startAt <= now) dueWork.push(work);
       else nextStartAt = Math.min(nextStartAt, startAt);
     }
