@@ -43,6 +43,9 @@ function enlargeText(page: Page): Promise<void> {
 type Capture = (name: string, options?: { isMainScreen: boolean }) => Promise<void>;
 
 export const test = base.extend<{ capture: Capture }>({
+  // @gorhom/bottom-sheet warns when its top inset changes while it is open, as a resize does here.
+  expectedConsoleError: [/^\[Reanimated\] Reading from `value`/, { option: true }],
+
   capture: async ({ page }, use) => {
     async function saveImage(name: string, variant: string) {
       await page.waitForFunction(() => [...document.images].every((image) => image.complete));

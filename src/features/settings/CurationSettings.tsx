@@ -52,7 +52,7 @@ export function CurationSettings() {
         <ListRow
           icon="refresh-outline"
           title="Reset taste and voice"
-          detail="Forget what your choices have taught Dayroll"
+          detail="Forget what Dayroll has learned"
           onPress={() => setIsConfirmingReset(true)}
         />
       </ListGroup>
