@@ -13,7 +13,9 @@ test.each([
   ['Paris', 48.858, 2.294],
   ['Rome', 41.89, 12.492],
   ['Barcelona', 41.403, 2.174],
-  ['New York', 40.758, -73.985],
+  ['New York City', 40.758, -73.985],
+  ['San Jose', 37.335, -121.89],
+  ['Oakland', 37.804, -122.27],
   ['Tokyo', 35.659, 139.7],
   ['London', 51.514, -0.098],
   ['San Francisco', 37.808, -122.41],
@@ -34,10 +36,12 @@ test('two visits to one place share its label', async () => {
 });
 
 test('a second place in one city is named by its district', async () => {
-  expect(await labelCentroids(NOTRE_DAME, EIFFEL_TOWER)).toEqual([
-    'Paris',
-    expect.stringContaining('Passy'),
-  ]);
+  const labels = await labelCentroids({ lat: 51.5, lng: -0.125 }, { lat: 51.54, lng: -0.143 });
+  expect(labels).toEqual(['London', 'Camden Town']);
+});
+
+test('a second place without a listed district is named by its direction', async () => {
+  expect(await labelCentroids(NOTRE_DAME, EIFFEL_TOWER)).toEqual(['Paris', 'Paris, west side']);
 });
 
 test('places near one remote town never share a label', async () => {
