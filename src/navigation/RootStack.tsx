@@ -1,4 +1,5 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { ChapterScreen } from '@/features/chapters/ChapterScreen';
 import { PostDetailScreen } from '@/features/post-detail/PostDetailScreen';
 import { PostingSheets } from '@/features/posting/PostingSheets';
 import { RulesScreen } from '@/features/rules/RulesScreen';
@@ -17,6 +18,7 @@ export function RootStack() {
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Tabs" component={Tabs} />
         <Stack.Screen name="PostDetail" component={PostDetailScreen} />
+        <Stack.Screen name="Chapter" component={ChapterScreen} />
         <Stack.Screen name="Rules" component={RulesScreen} />
         <Stack.Screen name="Uploads" component={UploadsScreen} />
         <Stack.Screen name="Store" component={StoreScreen} />

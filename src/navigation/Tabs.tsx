@@ -1,5 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { ChaptersScreen } from '@/features/chapters/ChaptersScreen';
 import { FeedScreen } from '@/features/feed/FeedScreen';
+import { MapScreen } from '@/features/map/MapScreen';
 import { PhotoAccessGate } from '@/features/permission/PhotoAccessGate';
 import { SettingsScreen } from '@/features/settings/SettingsScreen';
 import { StashScreen } from '@/features/stash/StashScreen';
@@ -13,6 +15,8 @@ export function Tabs() {
     <Tab.Navigator tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
       <Tab.Group screenLayout={({ children }) => <PhotoAccessGate>{children}</PhotoAccessGate>}>
         <Tab.Screen name="Feed" component={FeedScreen} />
+        <Tab.Screen name="Chapters" component={ChaptersScreen} />
+        <Tab.Screen name="Map" component={MapScreen} />
         <Tab.Screen name="Stash" component={StashScreen} />
       </Tab.Group>
       <Tab.Screen name="Settings" component={SettingsScreen} />

@@ -1,0 +1,36 @@
+import type { Chapter } from '@domain/job';
+import { type LocalDate, shiftDate } from '@domain/localDate';
+import { endOfMonth, format, min, parseISO } from 'date-fns';
+import { uniq } from 'es-toolkit';
+import { detectTrips } from './detectTrips';
+import { nameTrip } from './nameTrip';
+import { getMonth, type RollDay } from './RollDay';
+
+/** Returns the trips that began before the live window, newest first. */
+export function listTrips(days: RollDay[], liveWindowStart: LocalDate): Chapter[] {
+  return detectTrips(days)
+    .filter(({ rangeStart }) => rangeStart < liveWindowStart)
+    .reverse()
+    .map(({ rangeStart, rangeEnd, stops }) => ({
+      title: nameTrip(stops) ?? 'Far from home',
+      rangeStart,
+      rangeEnd,
+    }));
+}
+
+/** Returns the months of `items`, newest first. A month ends where the live window starts. */
+export function listMonths(items: { date: LocalDate }[], liveWindowStart: LocalDate): Chapter[] {
+  const lastDate = shiftDate(liveWindowStart, -1);
+  return uniq(items.filter(({ date }) => date <= lastDate).map(getMonth))
+    .sort()
+    .reverse()
+    .map((month) => {
+      const firstDay = parseISO(month);
+      const lastDay = min([endOfMonth(firstDay), parseISO(lastDate)]);
+      return {
+        title: format(firstDay, 'MMMM yyyy'),
+        rangeStart: `${month}-01`,
+        rangeEnd: format(lastDay, 'yyyy-MM-dd'),
+      };
+    });
+}
