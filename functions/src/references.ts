@@ -3,11 +3,18 @@ import type { CreditEntry } from '@domain/creditEntry';
 import type { Moment, Post } from '@domain/post';
 import type { Rule } from '@domain/rule';
 import type { User } from '@domain/user';
-import type { CollectionReference, DocumentReference, Firestore } from 'firebase-admin/firestore';
+import type {
+  CollectionReference,
+  DocumentReference,
+  Firestore,
+  Timestamp,
+} from 'firebase-admin/firestore';
 import type { ImageAnalysis } from './curation/analysis/ImageAnalysis';
 import type { LearningProfile } from './curation/learning/LearningProfile';
 import type { DayState, Registration, StoredAsset, StoredJob } from './jobs/documents';
 import type { AppliedChange, Decision } from './posts/documents';
+
+export type UserReferences = ReturnType<typeof getUserReferences>;
 
 /** Returns typed references to the documents under `users/{userId}`. */
 export function getUserReferences(db: Firestore, userId: string) {
@@ -19,6 +26,8 @@ export function getUserReferences(db: Firestore, userId: string) {
     /** Keyed by asset id. Separate from `assets` so that phones do not download measurements. */
     analyses: getCollection<ImageAnalysis>('analyses'),
     appliedChanges: getCollection<AppliedChange>('appliedChanges'),
+    /** Keyed by the hash of a caption that curation wrote. */
+    captionClaims: getCollection<{ readTime: Timestamp }>('captionClaims'),
     creditEntries: getCollection<CreditEntry>('creditEntries'),
     /** Keyed by date. */
     days: getCollection<DayState>('days'),

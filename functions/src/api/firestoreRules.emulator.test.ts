@@ -17,6 +17,7 @@ const SERVER_COLLECTIONS = [
   ...[
     'analyses',
     'appliedChanges',
+    'captionClaims',
     'days',
     'learning',
     'rateLimits',

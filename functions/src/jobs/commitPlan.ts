@@ -4,14 +4,14 @@ import { difference, isEqual, sortBy } from 'es-toolkit';
 import type { Timestamp, Transaction } from 'firebase-admin/firestore';
 import type { MeasuredAsset } from '../curation/MeasuredAsset';
 import type { DayPlan } from '../curation/planDay';
-import { readAll, readByIds, readFields } from '../queries';
+import { readByIds, readFields } from '../queries';
 import { getUserReferences } from '../references';
 import type { ServerContext } from '../ServerContext';
 import { type DayLease, releaseLease } from './dayLease';
 import type { PostOrigin, StoredJob } from './documents';
 import { mergePosts } from './mergePosts';
 import { type DayInput, getPayingJobs } from './readDay';
-import { isCaptionTaken } from './usedCaptions';
+import { claimCaptions } from './usedCaptions';
 
 interface PlannedDay {
   input: DayInput;
@@ -36,19 +36,20 @@ export function commitPlan(context: ServerContext, lease: DayLease, planned: Pla
   const jobIds = payingJobs.map(({ id }) => id);
 
   return releaseLease(context, lease, async (transaction, user) => {
-    const [posts, moments, jobs, repeatsCaption] = await Promise.all([
-      readAll(references.posts.where('date', '==', input.date), transaction),
-      readFields(references.moments.where('date', '==', input.date), ['id'], transaction),
+    // Only the lease's holder adds posts and moments to the day, so no query needs a lock. A locked
+    // range would make the days of one job wait for each other.
+    const [postsById, moments, jobs] = await Promise.all([
+      readByIds(references.posts, getIds(planned.existingPosts), transaction),
+      readFields(references.moments.where('date', '==', input.date), ['id']),
       readByIds(references.jobs, jobIds, transaction),
-      captionsReadTime && isCaptionTaken(references.posts, captions, captionsReadTime, transaction),
     ]);
-    if (
-      repeatsCaption ||
-      jobIds.some((id) => jobs.get(id)?.finalState !== null) ||
-      !isEqual(getSelections(posts), getSelections(planned.existingPosts))
-    ) {
-      return { needsRerun: true };
-    }
+    const posts = [...postsById.values()];
+    const isCurrent =
+      jobIds.every((id) => jobs.get(id)?.finalState === null) &&
+      isEqual(getSelections(posts), getSelections(planned.existingPosts)) &&
+      (!captionsReadTime ||
+        (await claimCaptions(references, captions, captionsReadTime, transaction)));
+    if (!isCurrent) return { needsRerun: true };
 
     const origin = payingJobs.map(getOrigin)[0] ?? lease.day.lastPlan?.origin;
     if (!origin) throw new Error(`Day ${input.date} has neither a paying job nor a lastPlan.`);

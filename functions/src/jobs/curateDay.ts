@@ -59,13 +59,13 @@ function hasChanged({ day: { lastPlan } }: DayLease, { curatableAssets, rules }:
 /** Returns true if the day must run again. */
 async function planAndCommit(context: ServerContext, lease: DayLease, input: DayInput) {
   const { date, curatableAssets, rules } = input;
-  const { posts } = getUserReferences(context.db, lease.user.id);
+  const references = getUserReferences(context.db, lease.user.id);
   if (curatableAssets.length === 0) return clearDay(context, lease, input);
 
   const [curationInput, existingPosts, usedCaptions] = await Promise.all([
     loadCurationInput(context, lease.user, curatableAssets),
-    readAll(posts.where('date', '==', date)),
-    readUsedCaptions(posts, date),
+    readAll(references.posts.where('date', '==', date)),
+    readUsedCaptions(references, date),
     markJobsCurating(context, lease.user.id, input.jobs),
   ]);
   const editedAssets = curationInput.assets.filter(isEdited);

@@ -1,13 +1,12 @@
+import { createHash } from 'node:crypto';
 import type { LocalDate } from '@domain/localDate';
-import type { Post } from '@domain/post';
-import type { CollectionReference, Timestamp, Transaction } from 'firebase-admin/firestore';
+import type { Timestamp, Transaction } from 'firebase-admin/firestore';
+import type { UserReferences } from '../references';
 
 const RECENT_POST_COUNT = 40;
-/** Firestore's limit for an `in` filter. */
-const MAX_FILTER_VALUE_COUNT = 30;
 
 /** Returns the captions of recent posts on days other than `date`, and when they were read. */
-export async function readUsedCaptions(posts: CollectionReference<Post>, date: LocalDate) {
+export async function readUsedCaptions({ posts }: UserReferences, date: LocalDate) {
   const { docs, readTime } = await posts
     .orderBy('createdAt', 'desc')
     .limit(RECENT_POST_COUNT)
@@ -18,17 +17,25 @@ export async function readUsedCaptions(posts: CollectionReference<Post>, date: L
 }
 
 /**
- * Returns true if a day that ran in parallel has used one of `captions` since `readTime`. Older
- * posts do not count, so that a repeated plan succeeds even when it cannot find another caption.
+ * Claims `captions` unless a day that ran in parallel has claimed one since `readTime`. Older claims
+ * do not count, so that a repeated plan succeeds even when it finds no other caption. It writes, so
+ * it must be the transaction's last read.
  */
-export async function isCaptionTaken(
-  posts: CollectionReference<Post>,
+export async function claimCaptions(
+  { captionClaims }: UserReferences,
   captions: string[],
   readTime: Timestamp,
   transaction: Transaction
 ): Promise<boolean> {
-  if (captions.length === 0) return false;
-  const query = posts.where('caption', 'in', captions.slice(0, MAX_FILTER_VALUE_COUNT));
-  const { docs } = await transaction.get(query.select());
-  return docs.some(({ createTime }) => createTime.valueOf() > readTime.valueOf());
+  if (captions.length === 0) return true;
+  const references = [...new Set(captions)].map((caption) =>
+    captionClaims.doc(createHash('sha256').update(caption).digest('hex'))
+  );
+  const claims = await transaction.getAll(...references);
+  if (claims.some(({ updateTime }) => updateTime && updateTime.valueOf() > readTime.valueOf())) {
+    return false;
+  }
+  // The field differs from its stored value, which makes Firestore advance `updateTime`.
+  for (const reference of references) transaction.set(reference, { readTime });
+  return true;
 }
