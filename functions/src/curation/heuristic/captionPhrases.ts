@@ -27,7 +27,7 @@ interface CaptionPhrases {
   uniqueOpening: string;
 }
 
-/** Lists sentences that state only the place, time, light and color of the slides. */
+/** Lists sentences about place, time, light and color. None counts the slides, which can change. */
 export function listCaptionPhrases(request: CaptionRequest): CaptionPhrases {
   const facts = collectFacts(request);
   const { weekday, period, month, start, hourCount, slideCount, colors, where } = facts;
@@ -44,7 +44,7 @@ export function listCaptionPhrases(request: CaptionRequest): CaptionPhrases {
       shortestOpening,
     ].map(upperFirst),
     additions: compact([
-      slideCount > 1 && `Couldn’t pick just one, so here are ${formatCount(slideCount)}.`,
+      slideCount > 1 && 'Couldn’t pick just one, so here’s the lot.',
       colors.length > 0 && `A lot of ${colors.join(' and ')} in this one.`,
       hourCount >= 2 && `About ${formatCount(hourCount)} hours from first photo to last.`,
       `Keeping this ${month} ${period} here so I can come back to it.`,
@@ -112,7 +112,7 @@ function listTownOpenings(facts: Facts, town: NonNullable<CaptionRequest['town']
     `One ${month} ${period}${where}.`,
     hourCount >= 2 && `${formatCount(hourCount)} hours${where}, well spent.`,
     isCarousel ? `Scenes from a ${weekday}${where}.` : `Meanwhile,${where}.`,
-    town.isInside ? `${town.name}, lately.` : `${source}.`,
+    town.isInside && isCarousel ? `${town.name} in pictures.` : `${source}.`,
   ]);
 }
 
@@ -131,7 +131,7 @@ function listPlacelessOpenings({ weekday, period, month, slideCount, colors }: F
     `${month}, lately.`,
     `Things that caught my eye on ${weekday}.`,
     colors[0] && `A very ${colors[0]} ${weekday}.`,
-    `${weekday} in ${formatCount(slideCount)} pictures.`,
+    `${weekday} in pictures.`,
     `Notes from a ${weekday} in ${month}.`,
     `${time}, as seen by my camera roll.`,
     `${weekday} things.`,
