@@ -7,9 +7,11 @@ import {
   startJob,
   uploadPhotos,
 } from '@dev/testing/jobScenario';
+import type { Coordinates } from '@domain/coordinates';
 import { MAX_JOB_ASSET_COUNT, REGISTRATION_PAGE_SIZE } from '@domain/limits';
 import { deleteMedia } from '../deletion/deleteMedia';
 import { setUploadState } from '../media/setUploadState';
+import type { UserContext } from '../ServerContext';
 import { cancelJob } from './cancelJob';
 import { registerAssets } from './registerAssets';
 import { startCuration } from './startCuration';
@@ -110,6 +112,24 @@ test('the id of a job that "Delete all media" removed cannot be reused', async (
   await expect(startJob(user, buildPhotos(2), { jobId: 'job' })).rejects.toMatchObject({
     reason: 'invalid-input',
   });
+});
+
+test('captions omit the town that the phone reported as home, in later jobs too', async () => {
+  const location = { lat: 38.7251, lng: -9.1498 };
+  const [resident, visitor] = [
+    await context.createUser({ creditBalance: 4 }),
+    await context.createUser({ creditBalance: 2 }),
+  ];
+  const curate = async (user: UserContext, daysAgo: number, homeLocation?: Coordinates) => {
+    const photos = buildPhotos(2, { daysAgo }).map((photo) => ({ ...photo, location }));
+    await startJob(user, photos, { homeLocation });
+    await uploadPhotos(user, photos);
+    await context.drainTasks();
+    return (await readUserState(user)).posts.map(({ caption }) => caption.includes('Lisbon'));
+  };
+  expect(await curate(visitor, 1)).toEqual([true]);
+  expect(await curate(resident, 1, location)).toEqual([false]);
+  expect(await curate(resident, 2)).toEqual([false, false]);
 });
 
 describe('with a subscription', () => {

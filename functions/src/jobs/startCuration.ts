@@ -1,6 +1,5 @@
 import type { ApiInput } from '@domain/api';
 import { ApiError } from '@domain/apiError';
-import { findHome } from '@domain/findHome';
 import type { Job } from '@domain/job';
 import { getLocalDate, HOUR_MS } from '@domain/localDate';
 import { isSubscribed, type User } from '@domain/user';
@@ -9,30 +8,23 @@ import type { Transaction } from 'firebase-admin/firestore';
 import { consumeRateLimit } from '../api/consumeRateLimit';
 import { readMediaOwner } from '../api/readActiveUser';
 import { writeCreditEntry } from '../credits/writeCreditEntry';
-import { readFields } from '../queries';
 import { getUserReferences } from '../references';
 import type { UserContext } from '../ServerContext';
 import { claimAssets } from './claimAssets';
 import type { StoredJob } from './documents';
 import { getEarliestLiveDate } from './getEarliestLiveDate';
 import { readJobAssets } from './readJobAssets';
+import { resolveHome } from './resolveHome';
 
 type Input = ApiInput<'startCuration'>;
 
 const START_LIMIT = { key: 'startCuration', maxCount: 200, windowMs: HOUR_MS };
-const HOME_SAMPLE_MOMENT_COUNT = 200;
 
 /** Charges for the registered assets and starts their job. A repeated `jobId` returns that job. */
 export async function startCuration(context: UserContext, input: Input): Promise<Job> {
   const { userId } = context;
   const references = getUserReferences(context.db, userId);
-  const [recentMoments] = await Promise.all([
-    readFields(references.moments.orderBy('date', 'desc').limit(HOME_SAMPLE_MOMENT_COUNT), [
-      'date',
-      'centroid',
-    ]),
-    consumeRateLimit(context, { ...START_LIMIT, userId }),
-  ]);
+  await consumeRateLimit(context, { ...START_LIMIT, userId });
 
   const job = await context.db.runTransaction(async (transaction) => {
     const user = await readMediaOwner(context, userId, transaction);
@@ -50,12 +42,9 @@ export async function startCuration(context: UserContext, input: Input): Promise
     }
     // Writing the user also serializes concurrent starts that cost nothing.
     transaction.update(references.user, { isAutoCurationPaused: false });
-    transaction.set(references.home, {
-      location: findHome([
-        ...recentMoments.map(({ date, centroid }) => ({ date, location: centroid })),
-        ...chargeableAssets.map((asset) => ({ ...asset, date: getLocalDate(asset) })),
-      ]),
-    });
+    // The phone sees the whole roll, so its home takes precedence.
+    const location = input.homeLocation ?? (await resolveHome(references, chargeableAssets));
+    transaction.set(references.home, { location });
     return job;
   });
 
