@@ -8,7 +8,7 @@ import type { ServerContext } from '../ServerContext';
 export const RECORD_RETENTION_MS = HOUR_MS;
 
 /** Document `signInCodes/{keyed hash of the address}`. Holds neither the address nor the code. */
-export interface SignInRecord {
+interface SignInRecord {
   code: { hash: string; issuedAt: number } | null;
   /** When the recent codes were sent. */
   sendTimes: number[];

@@ -99,7 +99,7 @@ export function RuleEditorSheet({ draft, rules, onChangeDraft }: RuleEditorSheet
   }
 
   function dismissEditor() {
-    const editedDraft = editedDraftRef.current;
+    const editedDraft = editedDraftRef.current ?? draft;
     closeEditor();
     if (!editedDraft?.text.trim() || editedDraft.text === savedRule?.text) return;
     showToast({

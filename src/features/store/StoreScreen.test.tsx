@@ -93,9 +93,12 @@ test('prices that failed to load can be requested again', async () => {
   expect(screen.getByRole('button', { name: SMALL_PACK })).toBeEnabled();
 });
 
-test('opened for a shortfall, it names it and goes back once it is covered', async () => {
-  const { getCurrentRoute } = await renderStore({ params: { requiredCredits: 150 } });
-  expect(screen.getByText(/You need 50 more credits/)).toBeOnTheScreen();
-  await pressButton(SMALL_PACK);
-  expect(getCurrentRoute()?.name).toBe('Tabs');
-});
+test.each([SMALL_PACK, SUBSCRIBE])(
+  'opened for a shortfall, it goes back after "%s"',
+  async (name) => {
+    const { getCurrentRoute } = await renderStore({ params: { requiredCredits: 150 } });
+    expect(screen.getByText(/You need 50 more credits/)).toBeOnTheScreen();
+    await pressButton(name);
+    expect(getCurrentRoute()?.name).toBe('Tabs');
+  }
+);

@@ -1,5 +1,5 @@
 import { type RouteProp, useIsFocused, useNavigation, useRoute } from '@react-navigation/native';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { Button } from '@/components/Button';
 import { NavigationBar } from '@/components/NavigationBar';
@@ -24,11 +24,14 @@ export function StoreScreen() {
   const balance = useCreditBalance();
   const paddingBottom = useBottomPadding();
   const missingCredits = Math.max(0, (requiredCredits ?? 0) - balance);
-  const isCovered = requiredCredits !== undefined && missingCredits === 0;
+  // A new subscription can change the price, which only the previous screen knows.
+  const [wasSubscribed] = useState(checkout.isSubscribed);
+  const hasJustSubscribed = checkout.isSubscribed && !wasSubscribed;
+  const shouldReturn = requiredCredits !== undefined && (missingCredits === 0 || hasJustSubscribed);
 
   useEffect(() => {
-    if (isCovered && isFocused) navigation.goBack();
-  }, [isCovered, isFocused, navigation]);
+    if (shouldReturn && isFocused) navigation.goBack();
+  }, [shouldReturn, isFocused, navigation]);
 
   const packs = <PackList checkout={checkout} missingCredits={missingCredits} />;
   return (

@@ -15,9 +15,9 @@ type Catalog =
   | { status: 'ready'; prices: Partial<Record<ProductId, string>> };
 
 export type BillingOutcome =
-  Redemption | 'cancelled' | 'failed' | 'nothing-to-restore' | 'restore-failed';
+  Redemption | 'busy' | 'cancelled' | 'failed' | 'nothing-to-restore' | 'restore-failed';
 
-export interface Purchases {
+interface Purchases {
   catalog$: Observable<Catalog>;
   /** The purchase or restore in progress. The stores allow one at a time. */
   activity$: Observable<ProductId | 'restore' | null>;
