@@ -19,7 +19,11 @@ export default defineConfig({
     permissions: ['clipboard-read', 'clipboard-write'],
     actionTimeout: 45_000,
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath: findChromium(process.env) },
+    launchOptions: {
+      executablePath: findChromium(process.env),
+      // Hinting makes text about 5% wider than on a phone.
+      args: ['--font-render-hinting=none'],
+    },
   },
   projects: [
     { name: 'e2e', testMatch: '*.spec.ts' },

@@ -1,3 +1,4 @@
+import { readModelSettings } from '@functions/curation/model/ModelSettings';
 import { findDefaultRollDirectory } from '../server/createRollCatalog';
 import { getFunctionUrl } from '../stack/BackendAddress';
 import { runCommand } from '../stack/shutdown';
@@ -14,6 +15,7 @@ async function requestMaintenance({ backend }: StackLayout): Promise<void> {
 runCommand(async () => {
   const layout = readStackLayout(process.env);
   const defaultRollDirectory = findDefaultRollDirectory(process.env);
+  const modelSettings = readModelSettings(process.env);
 
   console.log('Starting the emulators and bundling the app. The first start takes a few minutes.');
   const stack = await startStack(layout, { isDevelopment: true, defaultRollDirectory });
@@ -27,6 +29,7 @@ runCommand(async () => {
 Dayroll is running at ${layout.previewUrl}
 
   Camera roll    ${defaultRollDirectory ?? 'drawn scenes'}
+  Curation       ${modelSettings?.modelName ?? 'heuristic, no model configured'}
   Sign-in codes  in the panel beside the phone
   Data and logs  ${layout.directory}
 

@@ -28,7 +28,8 @@ export type RemoteRequest = Pick<FileUploadRequest, 'signal' | 'onProgress'>;
 /** The body of a request for an account whose camera roll is already curated. */
 export interface SeedRequest {
   email: string;
-  deviceHash: string;
+  /** Derived from the user id if omitted, so that a recreated account gets the free grant again. */
+  deviceHash?: string;
   roll: string;
 }
 

@@ -1,3 +1,4 @@
+import { createHash } from 'node:crypto';
 import path from 'node:path';
 import { emailSchema } from '@domain/api';
 import { identifierSchema, sha256Schema } from '@domain/identifier';
@@ -7,6 +8,7 @@ import { ZodError, z } from 'zod';
 import { MediaError } from '@/services/MediaProcessor';
 import { createDisplayCache } from '../device/createDisplayCache';
 import { resolveInside } from '../device/resolveInside';
+import type { SeedRequest } from '../preview/protocol';
 import { createTestLogin } from '../stack/connectAdmin';
 import type { StackLayout } from '../stack/stackLayout';
 import type { Inbox } from '../stack/startInbox';
@@ -17,7 +19,7 @@ import { getPhoneDirectory } from './serveHardware';
 const MAX_LISTED_ITEM_COUNT = 300;
 const seedRequestSchema = z.object({
   email: emailSchema,
-  deviceHash: sha256Schema,
+  deviceHash: sha256Schema.optional(),
   roll: identifierSchema,
 });
 /** The stack's files lie under `.dev/`. */
@@ -64,9 +66,11 @@ export function createApiRouter({ layout, inbox, loadRoll }: ApiDependencies) {
   });
 
   router.post('/seeded-account', express.json(), async ({ body }, response) => {
-    const request = seedRequestSchema.parse(body);
-    await seedAccount(layout, request, await loadRoll(request.roll));
-    response.json(await createTestLogin(layout, request.email));
+    const { email, roll, ...request }: SeedRequest = seedRequestSchema.parse(body);
+    const { userId, customToken } = await createTestLogin(layout, email);
+    const deviceHash = request.deviceHash ?? createHash('sha256').update(userId).digest('hex');
+    await seedAccount(layout, { email, deviceHash }, await loadRoll(roll));
+    response.json({ deviceHash, customToken });
   });
 
   return router.use(handleError);

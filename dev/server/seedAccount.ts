@@ -9,7 +9,6 @@ import type { DirectoryCameraRoll } from '../device/createDirectoryCameraRoll';
 import { createNodeFileStore } from '../device/createNodeFileStore';
 import { createNodeFileUploader } from '../device/createNodeFileUploader';
 import { createNodeMediaProcessor } from '../device/createNodeMediaProcessor';
-import type { SeedRequest } from '../preview/protocol';
 import { signInTestUser } from '../stack/signInTestUser';
 import type { StackLayout } from '../stack/stackLayout';
 import { createFakeServices } from '../testing/createFakeServices';
@@ -41,7 +40,7 @@ async function curateLiveWindow({ account, collections, curation, library }: Ses
  */
 export async function seedAccount(
   layout: StackLayout,
-  { email, deviceHash }: SeedRequest,
+  { email, deviceHash }: { email: string; deviceHash: string },
   cameraRoll: DirectoryCameraRoll
 ): Promise<void> {
   const rootDirectory = getPhoneDirectory(layout, `seed-${randomUUID()}`);

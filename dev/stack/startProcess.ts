@@ -1,5 +1,5 @@
-import { spawn } from 'node:child_process';
-import { createWriteStream } from 'node:fs';
+import { type ChildProcess, spawn } from 'node:child_process';
+import { closeSync, openSync, readFileSync } from 'node:fs';
 import { createInterface } from 'node:readline';
 import { stripVTControlCharacters } from 'node:util';
 import { stopOnShutdown } from './shutdown';
@@ -29,65 +29,84 @@ export interface RunningProcess {
   stop(): Promise<void>;
 }
 
-export function startProcess(options: ProcessOptions): RunningProcess {
-  // In its own process group the child does not receive the terminal's Ctrl-C. The Firebase CLI
-  // would take the signal from `stop` as a second one, and exit without exporting its data.
-  const child = spawn(options.command, options.args, {
-    cwd: options.cwd,
-    env: { ...process.env, ...options.env },
-    stdio: ['ignore', 'pipe', 'pipe'],
+function killProcessGroup({ pid }: ChildProcess): void {
+  try {
+    if (pid) process.kill(-pid, 'SIGKILL');
+  } catch {
+    // The group has no members left.
+  }
+}
+
+/**
+ * In its own process group the child does not receive the terminal's Ctrl-C. The Firebase CLI would
+ * take the signal from `stop` as a second one, and exit without exporting its data. Output goes to
+ * a file, not a pipe, so that the child can still shut down cleanly after this process has died.
+ */
+function spawnDetached({ command, args, cwd, env, logPath }: ProcessOptions): ChildProcess {
+  const logDescriptor = openSync(logPath, 'w');
+  const child = spawn(command, args, {
+    cwd,
+    env: { ...process.env, ...env },
+    stdio: ['ignore', logDescriptor, logDescriptor],
     detached: true,
   });
-  const log = createWriteStream(options.logPath);
-  let logTail: string[] = [];
+  closeSync(logDescriptor);
+  return child;
+}
+
+/** Streams the log, and terminates `child` if this process is killed, which ends the `read`. */
+function spawnMonitor(child: ChildProcess, logPath: string) {
+  const script = 'tail -n +1 -f "$1" & read line; kill $! $2';
+  return spawn('sh', ['-c', script, 'monitor', logPath, String(child.pid ?? '')], {
+    stdio: ['pipe', 'pipe', 'ignore'],
+    detached: true,
+  });
+}
+
+export function startProcess(options: ProcessOptions): RunningProcess {
+  const { name, logPath, readyPattern, errorPattern } = options;
+  const child = spawnDetached(options);
+  const monitor = spawnMonitor(child, logPath);
   let isReady = false;
   let isStopping = false;
 
-  const createError = (problem: string) =>
-    new Error(`${options.name} ${problem}. End of ${options.logPath}:\n${logTail.join('\n')}`);
+  function createError(problem: string) {
+    const logTail = readFileSync(logPath, 'utf8').split('\n').slice(-LOG_TAIL_LINE_COUNT);
+    return new Error(`${name} ${problem}. End of ${logPath}:\n${logTail.join('\n')}`);
+  }
 
   const exited = new Promise<string>((resolve) => {
     child.once('exit', (code, signal) => resolve(`exited with ${signal ?? `code ${code}`}`));
     child.once('error', (error) => resolve(`did not start (${error.message})`));
-  });
+  }).finally(() => [child, monitor].forEach(killProcessGroup));
+
   const failure = new Promise<never>((_resolve, reject) => {
     exited.then((problem) => isStopping || reject(createError(problem)));
   });
 
   const ready = new Promise<void>((resolve, reject) => {
     failure.catch(reject);
-    setTimeout(
+    const timer = setTimeout(
       () => reject(createError(`was not ready after ${READY_TIMEOUT_MS} ms`)),
       READY_TIMEOUT_MS
     ).unref();
 
-    for (const input of [child.stdout, child.stderr]) {
-      createInterface({ input }).on('line', (rawLine) => {
-        const line = stripVTControlCharacters(rawLine);
-        log.write(`${line}\n`);
-        logTail = [...logTail, line].slice(-LOG_TAIL_LINE_COUNT);
-        if (isReady && options.errorPattern.test(line)) console.error(`[${options.name}] ${line}`);
-        isReady ||= options.readyPattern.test(line);
-        if (isReady) resolve();
-      });
-    }
+    createInterface({ input: monitor.stdout }).on('line', (rawLine) => {
+      const line = stripVTControlCharacters(rawLine);
+      if (isReady && errorPattern.test(line)) console.error(`[${name}] ${line}`);
+      if (!readyPattern.test(line)) return;
+      isReady = true;
+      clearTimeout(timer);
+      resolve();
+    });
   });
-
-  function killProcessGroup() {
-    try {
-      if (child.pid) process.kill(-child.pid, 'SIGKILL');
-    } catch {
-      // The group has no members left.
-    }
-  }
 
   const stop = stopOnShutdown(async () => {
     isStopping = true;
     child.kill('SIGINT');
-    const timer = setTimeout(killProcessGroup, STOP_TIMEOUT_MS);
+    const timer = setTimeout(() => killProcessGroup(child), STOP_TIMEOUT_MS);
     await exited;
     clearTimeout(timer);
-    killProcessGroup();
   });
 
   return { ready, failure, stop };

@@ -27,6 +27,8 @@ export async function startStack(
     startMetro(layout, { isWatching: isDevelopment }),
     isDevelopment && loadRoll('default'),
   ]);
+  // Seeding runs the app's systems here. As on a phone, their stray rejections must not be fatal.
+  process.on('unhandledRejection', (reason) => console.error(reason));
   await startPreviewServer({ layout, inbox: backend.inbox, loadRoll });
 
   return {

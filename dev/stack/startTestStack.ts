@@ -9,6 +9,8 @@ export type TestStack = Awaited<ReturnType<typeof startTestStack>>;
 /** Starts a stack on free ports, with temporary data and the drawn roll. */
 export async function startTestStack() {
   findChromium(process.env);
+  // A model that the developer has configured must not receive the tests' photos.
+  delete process.env.MODEL_BASE_URL;
   const layout = await createTemporaryLayout();
 
   console.log('Starting the emulators and bundling the app.');

@@ -20,19 +20,16 @@ export function addPhone(deviceHash = createDeviceHash(), name?: string): string
 /** The roll's dates follow today's, so each day has a demo account and a demo phone of its own. */
 export async function prepareDemoAccount() {
   const date = new Date().toISOString().slice(0, 10);
-  const request: SeedRequest = {
-    email: `demo-${date}@dayroll.test`,
-    deviceHash: date.replaceAll('-', '').padEnd(64, 'd'),
-    roll: 'default',
-  };
-  const { customToken } = await requestJson<{ customToken: string }>(
+  const request: SeedRequest = { email: `demo-${date}@dayroll.test`, roll: 'default' };
+  const login = await requestJson<{ deviceHash: string; customToken: string }>(
     '/api/seeded-account',
     request
   );
-  createSwitchStore(request.deviceHash).update({
+  addPhone(login.deviceHash, `Demo ${date}`);
+  createSwitchStore(login.deviceHash).update({
     roll: request.roll,
     permission: 'granted',
     network: 'wifi',
   });
-  return { deviceHash: addPhone(request.deviceHash, `Demo phone, ${date}`), customToken };
+  return login;
 }
