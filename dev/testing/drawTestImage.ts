@@ -2,7 +2,7 @@ import type { Size } from '@domain/crop';
 import { range } from 'es-toolkit';
 import sharp from 'sharp';
 
-export const TEST_IMAGE_SIZE: Size = { width: 512, height: 384 };
+const TEST_IMAGE_SIZE: Size = { width: 512, height: 384 };
 
 export function renderSvg(content: string, { width, height } = TEST_IMAGE_SIZE): Promise<Buffer> {
   const svg = `<svg width="${width}" height="${height}">${content}</svg>`;
