@@ -3,6 +3,8 @@ import type { Post } from '@domain/post';
 import { TextField } from '@/components/TextField';
 import { useSession } from '../common/SessionContext';
 
+/** Two lines. The field grows with its text. */
+const MIN_HEIGHT = 64;
 const HASHTAG_PATTERN = /#[^\s#]+/g;
 
 /** Saves each keystroke; the outbox merges them into one request. */
@@ -18,6 +20,7 @@ export function CaptionField({ post }: { post: Post }) {
       hasCounter
       multiline
       scrollEnabled={false}
+      style={{ minHeight: MIN_HEIGHT }}
       error={
         hashtagCount > MAX_HASHTAG_COUNT
           ? `Instagram allows ${MAX_HASHTAG_COUNT} hashtags. This caption has ${hashtagCount}.`

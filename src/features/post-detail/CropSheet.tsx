@@ -13,6 +13,8 @@ import type { SlideSheetProps } from './SlideSheetProps';
 const CAROUSEL_ASPECTS = ['4:5', '1:1'] as const;
 /** The distance that one press moves the frame, as a fraction of the image. */
 const STEP_FRACTION = 0.05;
+/** A smaller move is less than two pixels of an export. */
+const MIN_MOVE_FRACTION = 0.001;
 const STEPS = {
   horizontal: [
     { label: 'Move frame left', icon: 'arrow-back', offset: { x: -STEP_FRACTION, y: 0 } },
@@ -42,6 +44,12 @@ export function CropSheet({ post, slide, isOpen, onClose }: SlideSheetProps) {
       const { x, y } = getCropCenter(getCrop(previousDraft));
       return { ...previousDraft, center: { x: x + offset.x, y: y + offset.y } };
     });
+  }
+
+  function canMoveFrame(offset: Point): boolean {
+    const { x, y } = getCropCenter(crop);
+    const movedCrop = getCrop({ center: { x: x + offset.x, y: y + offset.y } });
+    return Math.hypot(movedCrop.x - crop.x, movedCrop.y - crop.y) > MIN_MOVE_FRACTION;
   }
 
   function close() {
@@ -94,6 +102,7 @@ export function CropSheet({ post, slide, isOpen, onClose }: SlideSheetProps) {
             label={label}
             icon={icon}
             className="rounded-full bg-control"
+            disabled={!canMoveFrame(offset)}
             onPress={() => moveFrame(offset)}
           />
         ))}

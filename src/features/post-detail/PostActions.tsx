@@ -1,9 +1,9 @@
 import type { Post } from '@domain/post';
+import { useValue } from '@legendapp/state/react';
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import { Button } from '@/components/Button';
 import { useBottomPadding } from '@/theme/useBottomPadding';
-import { getPhoneDate } from '@/utils/formatDate';
 import { useSession } from '../common/SessionContext';
 import { useUndoableChange } from '../posting/useUndoableChange';
 import { isInStash } from '../stash/isInStash';
@@ -12,9 +12,10 @@ import { isInStash } from '../stash/isInStash';
 const BUTTON_CLASSES = 'min-w-[48%] grow px-2';
 
 export function PostActions({ post }: { post: Post }) {
-  const { posting } = useSession();
+  const { curation, posting } = useSession();
   const navigation = useNavigation();
   const applyChanges = useUndoableChange();
+  const liveWindowStart = useValue(curation.liveWindowStart$);
   const isPosted = post.state === 'posted';
 
   function moveToStash() {
@@ -28,7 +29,7 @@ export function PostActions({ post }: { post: Post }) {
       className="flex-row flex-wrap gap-2 px-4 pt-2"
       style={{ paddingBottom: useBottomPadding() }}
     >
-      {isInStash(post, getPhoneDate()) ? (
+      {isInStash(post, liveWindowStart) ? (
         <Button
           label="Save to Photos"
           variant="secondary"

@@ -114,13 +114,15 @@ function CroppedVideo({ uri, isPlaying, style, onError }: CroppedVideoProps) {
 
   // Android's default surface ignores the rounded, clipping parent.
   return (
-    <VideoView
-      player={player}
-      style={style}
-      contentFit="cover"
-      surfaceType="textureView"
-      nativeControls={false}
-      playsInline
-    />
+    <View style={style}>
+      <VideoView
+        player={player}
+        style={{ width: '100%', height: '100%' }}
+        contentFit="cover"
+        surfaceType="textureView"
+        nativeControls={false}
+        playsInline
+      />
+    </View>
   );
 }

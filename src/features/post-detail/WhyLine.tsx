@@ -1,9 +1,9 @@
 import type { Post, Slide } from '@domain/post';
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
-import { Button } from '@/components/Button';
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
+import { MiniMap } from '../map/MiniMap';
 
 export function WhyLine({ post, slide }: { post: Post; slide: Slide }) {
   const navigation = useNavigation();
@@ -20,15 +20,9 @@ export function WhyLine({ post, slide }: { post: Post; slide: Slide }) {
         <Text aria-live="polite">{slide.whyLine}</Text>
       </View>
       {location ? (
-        <Button
-          label="Map"
-          icon="location"
-          variant="secondary"
-          className="h-16 w-24"
-          onPress={openMap}
-        />
+        <MiniMap location={location} placeLabel={post.placeLabel} onPress={openMap} />
       ) : (
-        <View className="min-h-16 min-w-24 items-center justify-center gap-0.5 rounded-tile bg-surface px-2">
+        <View className="min-h-[68px] min-w-[104px] items-center justify-center gap-0.5 rounded-tile bg-surface px-2">
           <Icon name="location-outline" size={16} tone="secondary" />
           <Text variant="caption" tone="secondary" maxFontSizeMultiplier={1.3}>
             No location

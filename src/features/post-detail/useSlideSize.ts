@@ -5,10 +5,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBottomPadding } from '@/theme/useBottomPadding';
 
 /** The bars, why-line, actions and caption at the default text size. */
-const CONTROLS_HEIGHT = 334;
-const FILMSTRIP_HEIGHT = 52;
-/** On a short screen the slide keeps this height and the controls scroll. */
-const MIN_SLIDE_HEIGHT = 270;
+const CONTROLS_HEIGHT = 346;
+const FILMSTRIP_HEIGHT = 58;
+/** On a short screen the slide and filmstrip keep this height, and the caption scrolls. */
+const MIN_MEDIA_HEIGHT = 286;
 /** Leaves room for the edges of the previous and next slides. */
 const SIDE_MARGIN = 36;
 
@@ -16,10 +16,9 @@ const SIDE_MARGIN = 36;
 export function useSlideSize({ type, aspect }: Post): Size {
   const window = useWindowDimensions();
   const safeHeight = window.height - useSafeAreaInsets().top - useBottomPadding();
-  const freeHeight = safeHeight - CONTROLS_HEIGHT - (type === 'carousel' ? FILMSTRIP_HEIGHT : 0);
+  const mediaHeight = Math.max(safeHeight - CONTROLS_HEIGHT, MIN_MEDIA_HEIGHT);
+  const maxHeight = mediaHeight - (type === 'carousel' ? FILMSTRIP_HEIGHT : 0);
   const ratio = getAspectRatio(aspect);
-  const width = Math.floor(
-    Math.min(window.width - 2 * SIDE_MARGIN, Math.max(freeHeight, MIN_SLIDE_HEIGHT) * ratio)
-  );
+  const width = Math.floor(Math.min(window.width - 2 * SIDE_MARGIN, maxHeight * ratio));
   return { width, height: width / ratio };
 }

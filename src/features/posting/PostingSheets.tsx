@@ -18,12 +18,13 @@ export function PostingSheets() {
   useSyncNotices();
 
   const active = state.phase !== 'idle' && post ? { state, post } : null;
+  const isSaving = state.phase === 'delivering' && state.request.destination === 'photos';
   const text = active && describePosting(active.state, active.post);
   return (
     <Sheet
       isOpen={active !== null}
       onClose={posting.dismiss}
-      isDismissible={state.phase !== 'exporting'}
+      isDismissible={state.phase !== 'exporting' && !isSaving}
       title={text?.title ?? ''}
       subtitle={text?.message}
     >

@@ -3,13 +3,14 @@ import { renderScreen } from '@dev/testing/renderScreen';
 import type { Post } from '@domain/post';
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { range } from 'es-toolkit';
+import { ScrollView } from 'react-native';
 import { StashScreen } from './StashScreen';
 
 const POSTED_AT = new Date(2024, 5, 28, 12).getTime();
 
 /** The list mounts rows once it has a size, and accepts presses once the rows have one. */
 async function layOutGrid() {
-  const grid = screen.getByTestId('post-grid');
+  const grid = screen.UNSAFE_getByType(ScrollView);
   const fireLayout = (element: typeof grid, width: number, height: number) =>
     fireEvent(element, 'layout', { nativeEvent: { layout: { x: 0, y: 0, width, height } } });
   await act(async () => fireLayout(grid, 390, 600));

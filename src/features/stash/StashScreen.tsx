@@ -5,53 +5,45 @@ import { useNavigation } from '@react-navigation/native';
 import { orderBy } from 'es-toolkit';
 import { useCallback, useMemo, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
-import { Button } from '@/components/Button';
-import { EmptyState } from '@/components/EmptyState';
 import { LargeHeader } from '@/components/LargeHeader';
 import { Screen } from '@/components/Screen';
 import { formatNumber } from '@/utils/formatCount';
-import { getPhoneDate } from '@/utils/formatDate';
-import { CoverFan } from '../common/CoverFan';
 import { CreditChip } from '../common/CreditChip';
 import { useSession } from '../common/SessionContext';
+import { useAction } from '../common/useAction';
 import { LockedStorySheet } from '../store/LockedStorySheet';
+import { EmptyList } from './EmptyList';
 import { isInStash } from './isInStash';
 import { SegmentedControl } from './SegmentedControl';
 import { StashTile } from './StashTile';
 
 const LISTS = {
-  stash: {
-    label: 'Stash',
-    subtitle: 'Ready when you are',
-    emptyTitle: 'Nothing stashed yet',
-    emptyMessage: 'Posts you save for later wait here, with any that leave the feed unposted.',
-  },
-  archive: {
-    label: 'Archive',
-    subtitle: 'Everything you’ve posted',
-    emptyTitle: 'Nothing posted yet',
-    emptyMessage: 'Once you post something, it’s kept here with the date.',
-  },
+  stash: { label: 'Stash', subtitle: 'Ready when you are' },
+  archive: { label: 'Archive', subtitle: 'Everything you’ve posted' },
 };
 const LIST_NAMES = ['stash', 'archive'] as const;
 /** A cell's height over the window's width. */
 const ESTIMATED_ROW_RATIO = 0.72;
 
+/** With a cell's own padding, this equals the gutter. */
+const GRID_PADDING = 10;
+
 export function StashScreen() {
-  const { posts } = useSession();
+  const { curation, library, posts } = useSession();
   const navigation = useNavigation();
+  const refresh = useAction(library.rescan);
   const { width } = useWindowDimensions();
   const [listName, setListName] = useState<keyof typeof LISTS>('stash');
   const [lockedPostId, setLockedPostId] = useState<string | null>(null);
   const allPosts = useValue(posts.posts$);
-  const today = getPhoneDate();
+  const liveWindowStart = useValue(curation.liveWindowStart$);
   const postsByList = useMemo(() => {
     const postedPosts = allPosts.filter((post) => post.state === 'posted');
     return {
-      stash: allPosts.filter((post) => isInStash(post, today)),
+      stash: allPosts.filter((post) => isInStash(post, liveWindowStart)),
       archive: orderBy(postedPosts, ['postedAt'], ['desc']),
     };
-  }, [allPosts, today]);
+  }, [allPosts, liveWindowStart]);
 
   const openPost = useCallback(
     (post: Post) => {
@@ -77,7 +69,6 @@ export function StashScreen() {
       </View>
       <LegendList
         key={listName}
-        testID="post-grid"
         data={postsByList[listName]}
         numColumns={2}
         recycleItems
@@ -86,16 +77,14 @@ export function StashScreen() {
         keyExtractor={(post) => post.id}
         renderItem={({ item }) => <StashTile post={item} onOpen={openPost} />}
         style={{ flex: 1 }}
-        contentContainerStyle={{ paddingHorizontal: 10, paddingTop: 2 }}
-        ListEmptyComponent={
-          <EmptyState picture={<CoverFan />} title={list.emptyTitle} message={list.emptyMessage}>
-            <Button
-              label="Go to the feed"
-              variant="secondary"
-              onPress={() => navigation.navigate('Tabs', { screen: 'Feed' })}
-            />
-          </EmptyState>
-        }
+        contentContainerStyle={{
+          paddingLeft: GRID_PADDING,
+          paddingRight: GRID_PADDING,
+          paddingTop: 2,
+        }}
+        ListEmptyComponent={<EmptyList listName={listName} />}
+        refreshing={refresh.isRunning}
+        onRefresh={() => refresh.run()}
       />
       <LockedStorySheet
         post={allPosts.find(({ id }) => id === lockedPostId) ?? null}

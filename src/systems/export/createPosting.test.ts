@@ -21,7 +21,7 @@ async function startPosting(options: FakeServicesOptions = {}) {
     await (faults.get(request.localId) ?? cropPhoto)(request);
     exportedLocalIds.push(request.localId);
   };
-  return { ...fakes, ...fakes.session, exportedLocalIds, faults };
+  return { ...fakes.session, ...fakes, exportedLocalIds, faults };
 }
 
 const waitForCloudDownload: MediaProcessor['cropPhoto'] = ({ signal }) =>
@@ -166,6 +166,15 @@ describe('after a restart', () => {
     expect([posting.state$.get().phase, posts.getPost('post-1')?.state]).toEqual(['idle', 'ready']);
     expect(await services.files.list('exports')).toEqual([]);
   });
+});
+
+test('the question and its files go when the post is deleted', async () => {
+  const { posting, server, services, connection$ } = await startPosting();
+  await posting.start(SHARE);
+  server.update({ posts: [] });
+  connection$.set('wifi');
+  expect(posting.state$.get().phase).toBe('idle');
+  expect(await services.files.list('exports')).toEqual([]);
 });
 
 test('a failure to save to Photos is reported', async () => {

@@ -1,5 +1,5 @@
 import type { Post } from '@domain/post';
-import { type ObservablePrimitive, observablePrimitive } from '@legendapp/state';
+import { type ObservablePrimitive, observablePrimitive, observe } from '@legendapp/state';
 import { attemptAsync } from 'es-toolkit';
 import uuid from 'react-native-uuid';
 import { disposeOnAbort } from '@/utils/disposeOnAbort';
@@ -141,11 +141,14 @@ export async function createPosting(
 
   // The files outlive the share sheet, because on Android the receiving app reads them afterwards.
   const delivery = await storage.read<Delivery>(DELIVERY_STORAGE_NAME);
-  if (delivery && posts.getPost(delivery.request.postId)) {
-    state$.set({ ...delivery, phase: 'confirming' });
-  } else {
-    await dismiss();
-  }
+  if (delivery) state$.set({ ...delivery, phase: 'confirming' });
+  else await removeFiles(EXPORT_DIRECTORY);
+
+  const stopWatchingPost = observe(() => {
+    const state = state$.get();
+    if (state.phase !== 'idle' && !posts.getPost(state.request.postId)) void dismiss();
+  });
+  disposeOnAbort(signal, stopWatchingPost);
 
   return { state$, start, redeliver, confirm, dismiss };
 }

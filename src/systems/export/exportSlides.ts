@@ -1,6 +1,7 @@
 import { type Aspect, EXPORT_SIZES } from '@domain/crop';
 import type { Slide } from '@domain/post';
 import { MediaError, type MediaErrorReason, type MediaProcessor } from '@/services/MediaProcessor';
+import { runWithTimeout } from '@/services/media/runWithTimeout';
 
 /** Instagram's limit for one video slide. */
 export const MAX_VIDEO_DURATION_SEC = 60;
@@ -47,25 +48,18 @@ export async function exportSlides(request: ExportRequest): Promise<ExportResult
   return { status: 'exported', paths };
 }
 
-async function cropSource(
+function cropSource(
   { mediaProcessor, aspect, signal }: ExportRequest,
-  { slide, localId }: SlideSource,
+  { slide: { kind, crop }, localId }: SlideSource,
   outputPath: string
 ): Promise<void> {
-  const controller = new AbortController();
-  const abort = () => controller.abort();
-  const timer = setTimeout(abort, SLIDE_TIMEOUT_MS[slide.kind]);
-  signal.addEventListener('abort', abort);
-  const size = EXPORT_SIZES[aspect];
-  const request = { localId, outputPath, crop: slide.crop, size, signal: controller.signal };
-  try {
-    await (slide.kind === 'video'
+  return runWithTimeout(signal, SLIDE_TIMEOUT_MS[kind], (timeout) => {
+    const size = EXPORT_SIZES[aspect];
+    const request = { localId, outputPath, crop, size, signal: timeout.signal };
+    return kind === 'video'
       ? mediaProcessor.cropVideo({ ...request, maxDurationSec: MAX_VIDEO_DURATION_SEC })
-      : mediaProcessor.cropPhoto(request));
-  } finally {
-    clearTimeout(timer);
-    signal.removeEventListener('abort', abort);
-  }
+      : mediaProcessor.cropPhoto(request);
+  });
 }
 
 function getFailureReason(error: unknown): MediaErrorReason {
