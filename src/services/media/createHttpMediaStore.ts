@@ -68,6 +68,8 @@ export function createHttpMediaStore({
     await sendChunks({ client, files }, { ...options, uploadId, bytes, chunkIndexes });
     const { remoteUrl } = await client.sendJson(`${route}/complete`, storedAssetSchema, {
       method: 'POST',
+      // Google's front end refuses a POST request without Content-Length.
+      body: {},
       signal,
       timeoutMs: COMPLETION_TIMEOUT_MS,
     });

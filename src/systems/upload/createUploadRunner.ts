@@ -25,6 +25,8 @@ export interface UploadAttempt {
   work: UploadWork;
   signal: AbortSignal;
   onProgress(progress: Omit<ActiveUpload, 'assetId'>): void;
+  /** Called when the server has accepted a further chunk of a video. */
+  onChunkAccepted(acceptedBytes: number): void;
 }
 
 /** `unchanged`: an edit left the pixels as stored. `deleted`: the original is gone for good. */
@@ -77,9 +79,8 @@ export function createUploadRunner(
         isInBackground: () => !isForeground$.peek(),
         onProgress({ sentBytes, acceptedBytes }) {
           const record = records.get(work);
-          if (record.video && acceptedBytes > record.acceptedBytes) {
-            void records.update(work, { acceptedBytes, attemptCount: 0, problem: null });
-          }
+          if (record.video && acceptedBytes > record.acceptedBytes)
+            attempt.onChunkAccepted(acceptedBytes);
           report(sentBytes);
         },
       });

@@ -44,8 +44,11 @@ export function createUploadScheduler(scope: SessionScope, options: SchedulerOpt
   const countTasks = (part: MediaPart) =>
     [...tasks.values()].filter(({ work }) => work.part === part).length;
 
-  /** The server works again, so the assets that it failed need not wait for their slow retry. */
-  function endOutage() {
+  /** After an outage, the assets that it failed need not wait for their slow retry. */
+  function recordSuccess(successfulWork: UploadWork) {
+    const isOutageOver = breaker.isOpen() || records.get(successfulWork).problem === 'unreachable';
+    breaker.close();
+    if (!isOutageOver) return;
     for (const work of plan.getAll()) {
       const { problem, retryAt } = records.get(work);
       if (problem === 'unreachable' && retryAt !== null) void records.update(work, { retryAt: 0 });
@@ -54,10 +57,8 @@ export function createUploadScheduler(scope: SessionScope, options: SchedulerOpt
 
   function handleOutcome(work: UploadWork, outcome: UploadOutcome) {
     if (outcome === 'stored') {
-      const wasFailing = breaker.isOpen() || records.get(work).problem === 'unreachable';
+      recordSuccess(work);
       plan.confirm(work);
-      breaker.close();
-      if (wasFailing) endOutage();
     }
     if (outcome === 'unchanged') plan.confirmUnchanged(work);
     if (outcome === 'deleted') void records.update(work, { isSkipped: true, retryAt: null });
@@ -87,6 +88,10 @@ export function createUploadScheduler(scope: SessionScope, options: SchedulerOpt
         onProgress(changes) {
           task.progress = { assetId, ...changes };
           onProgress();
+        },
+        onChunkAccepted(acceptedBytes) {
+          recordSuccess(work);
+          void records.update(work, { acceptedBytes, attemptCount: 0, problem: null });
         },
       });
       handleOutcome(work, outcome);

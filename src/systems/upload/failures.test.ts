@@ -104,11 +104,11 @@ describe('repeated failures', () => {
     expect(store.receivedBytes).toBe(IMAGE_BYTES + VIDEO_BYTES);
   });
 
-  test('a video that fails after every chunk is not given up', async () => {
+  test('a video that fails after every chunk is neither given up nor slowed down', async () => {
     const scenario = createQueueScenario([buildVideo()]);
     let callCount = 0;
     scenario.store.behavior = () => (callCount++ % 2 ? 'fail' : 'normal');
-    await scenario.launch(5 * MINUTE_MS);
+    await scenario.launch(15_000);
     expect(scenario.getUploadStates()).toEqual(['uploaded']);
     expect(scenario.statuses.flatMap(({ problems }) => problems)).toEqual([]);
   });
