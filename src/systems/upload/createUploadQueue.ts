@@ -1,3 +1,4 @@
+import { isJobOpen } from '@domain/job';
 import { observable, observe, when } from '@legendapp/state';
 import { throttle } from 'es-toolkit';
 import type { MediaPart } from '@/services/MediaStore';
@@ -60,6 +61,8 @@ export async function createUploadQueue(
   const isLibraryReadable = () =>
     canReadPhotos(library.access$.get()) && library.scanState$.get() !== 'scanning';
   let isPlanSynced = false;
+  /** True while the plan may lack work that the server already holds. */
+  let isWorkExpected = true;
 
   function isAllowed(part: MediaPart): boolean {
     const conditions = getConditions();
@@ -68,10 +71,11 @@ export async function createUploadQueue(
   }
 
   function refresh() {
-    // The cache may predate uploads that finished just before a kill, so it only feeds the status.
     const isDeletingMedia = account.isDeletingMedia$.get();
     const canPlan = isLibraryReadable() || isDeletingMedia;
+    // The cache may predate uploads that finished just before a kill, so it only feeds the status.
     isPlanSynced = canPlan && collections.assets.isSynced$.get();
+    isWorkExpected = isAwaitingServer();
     if (canPlan) plan.refresh();
     if (isDeletingMedia) meter.reset();
     update();
@@ -92,15 +96,17 @@ export async function createUploadQueue(
     const { phase, uploadedCount, totalCount } = status;
     const isSending = phase === 'uploading' && isPlanSynced && !scheduler.breaker.isOpen();
     const hasRetries = [...plan.getAll()].some((work) => records.get(work).retryAt !== null);
+    const isCurating = collections.jobs.documents$
+      .get()
+      .some((job) => isJobOpen(job) && job.pendingDates.length > 0);
     driveBackgroundWork({
-      // A subscriber's background task also finds and curates new photos.
-      isScheduled: account.isSubscribed$.get() || (hasRetries && phase !== 'paused'),
+      // The background task also announces new picks, and finds a subscriber's new photos.
+      isScheduled:
+        account.isSubscribed$.get() || ((hasRetries || isCurating) && phase !== 'paused'),
       progress: isSending ? { uploadedCount, totalCount } : null,
     });
     status$.set(status);
-    isIdle$.set(
-      !isSending && !scheduler.hasTasks() && !reporter.isSending() && !isAwaitingServer()
-    );
+    isIdle$.set(!isSending && !scheduler.hasTasks() && !reporter.isSending() && !isWorkExpected);
   }
 
   /** True until the listener has delivered the assets of every job that has just started. */
@@ -148,7 +154,7 @@ export async function createUploadQueue(
       collections.jobs.documents$.get();
       account.isSubscribed$.get();
       library.getAssets();
-      isIdle$.set(false);
+      isWorkExpected = true;
       refreshSoon();
     }),
   ];

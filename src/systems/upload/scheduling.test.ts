@@ -1,4 +1,4 @@
-import { buildUser } from '@dev/testing/factories';
+import { buildJob, buildUser } from '@dev/testing/factories';
 import {
   advanceTime,
   buildPhotos,
@@ -178,6 +178,18 @@ describe('background work', () => {
     const scenario = createQueueScenario([], { documents: { user } });
     await scenario.launch();
     expect(scenario.background.isScheduled).toBe(true);
+  });
+
+  test("waitUntilIdle waits for a new job's assets to reach the listener", async () => {
+    const scenario = createQueueScenario(buildPhotos(1));
+    const assets = scenario.server.documents.assets.splice(0);
+    const app = await scenario.launch();
+    app.collections.jobs.put(buildJob());
+    const states = app.uploads.waitUntilIdle().then(scenario.getUploadStates);
+    await advanceTime(5_000);
+    scenario.server.update({ assets });
+    await advanceTime(1_000);
+    expect(await states).toEqual(['uploaded']);
   });
 
   test.each([
