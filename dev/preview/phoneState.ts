@@ -8,13 +8,13 @@ export function createDeviceHash(): string {
 }
 
 /** The browser reports a write to other frames only, so this one is told explicitly. */
-export function writeItem(key: string, value: string): void {
+function writeItem(key: string, value: string): void {
   localStorage.setItem(key, value);
   window.dispatchEvent(new StorageEvent('storage', { key }));
 }
 
 /** Calls `onChange` after a write to `key` by any frame. Returns the unsubscribe function. */
-export function subscribeToItem(key: string, onChange: () => void): () => void {
+function subscribeToItem(key: string, onChange: () => void): () => void {
   const listener = (event: StorageEvent) => event.key === key && onChange();
   window.addEventListener('storage', listener);
   return () => window.removeEventListener('storage', listener);

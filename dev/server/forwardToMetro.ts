@@ -7,7 +7,9 @@ import { LOOPBACK_HOST } from '../stack/BackendAddress';
 // Metro's web runtime requests assets and updates from the page's own origin.
 
 export function forwardRequest(port: number, incoming: IncomingMessage, outgoing: ServerResponse) {
-  const { method, url, headers } = incoming;
+  const { method, url } = incoming;
+  // Compressing the bundle for every page load costs more than it saves on loopback.
+  const headers = { ...incoming.headers, 'accept-encoding': 'identity' };
   const forwarded = request({ host: LOOPBACK_HOST, port, method, path: url, headers }, (reply) => {
     outgoing.writeHead(reply.statusCode ?? 502, reply.headers);
     pipeline(reply, outgoing, noop);

@@ -24,6 +24,10 @@ input,
 textarea {
   outline: none;
 }
+/* On a phone, a multi-line field grows with its text. */
+#root textarea {
+  field-sizing: content;
+}
 
 .status-bar,
 .home-indicator {
