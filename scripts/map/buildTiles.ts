@@ -6,12 +6,13 @@ import {
   FIELD_SEPARATOR,
   getStoredZoom,
   getTileKey,
+  SHAPE_ZOOMS,
   type ShapeLayer,
-  STORED_ZOOMS,
   type StoredTile,
   TILE_EXTENT,
   type TileAddress,
   TOWN_SEPARATOR,
+  TOWN_ZOOMS,
 } from '@/systems/map/tileFormat';
 import { listTiles } from '@/systems/map/tileGrid';
 import type { Town } from '@/systems/map/towns';
@@ -64,7 +65,7 @@ function encodeTown(town: Town, { zoom, column, row }: TileAddress): string {
 function buildZoomTiles(zoom: number, shapes: Record<ShapeLayer, Geometry>, towns: Town[]) {
   const isFinest = zoom === getStoredZoom(MAX_ZOOM);
   const slicers = Object.entries(LAYER_OPTIONS)
-    .filter(([, { minZoom }]) => zoom >= minZoom)
+    .filter(([, { minZoom }]) => zoom >= minZoom && SHAPE_ZOOMS.includes(zoom))
     .map(([layer, { finestTolerance }]) => ({
       layer: layer as ShapeLayer,
       slicer: new GeoJSONVT(shapes[layer as ShapeLayer], {
@@ -74,7 +75,7 @@ function buildZoomTiles(zoom: number, shapes: Record<ShapeLayer, Geometry>, town
       }),
     }));
   const townsByTile = groupBy(
-    towns.filter(({ labelZoom }) => getStoredZoom(labelZoom) <= zoom),
+    towns.filter(({ labelZoom }) => getStoredZoom(labelZoom, TOWN_ZOOMS) <= zoom),
     ({ x, y }) =>
       getTileKey({ zoom, column: Math.floor(x * 2 ** zoom), row: Math.floor(y * 2 ** zoom) })
   );
@@ -93,5 +94,5 @@ function buildZoomTiles(zoom: number, shapes: Record<ShapeLayer, Geometry>, town
 
 /** Returns the tiles of every stored zoom, except those of open sea. */
 export function buildTiles(shapes: Record<ShapeLayer, Geometry>, towns: Town[]) {
-  return STORED_ZOOMS.flatMap((zoom) => buildZoomTiles(zoom, shapes, towns));
+  return TOWN_ZOOMS.flatMap((zoom) => buildZoomTiles(zoom, shapes, towns));
 }

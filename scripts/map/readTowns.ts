@@ -11,7 +11,7 @@ const EXCLUDED_FEATURE_CODES = ['PPLX', 'PPLQ', 'PPLW', 'PPLH', 'PPLCH'];
 /** National and regional capitals outrank larger towns. */
 const RANK_FACTORS: Record<string, number> = { PPLC: 3, PPLA: 1.5 };
 /** The rank that a label needs, by zoom. Beyond the list, every town qualifies. */
-const MIN_RANKS = [Infinity, 15e6, 5e6, 1e6, 200_000, 50_000, 10_000];
+const MIN_RANKS = [Infinity, 15e6, 5e6, 1e6, 200_000, 60_000, 25_000, 8000, 2500];
 /** The space that a label keeps free of other labels. */
 const CLEARANCE_PX = { x: 120, y: 60 };
 

@@ -84,7 +84,6 @@ export function ChapterScreen() {
         }
       />
       <LegendList
-        testID="chapter-posts"
         data={[...summary.posts].reverse()}
         numColumns={2}
         keyExtractor={(post) => post.id}

@@ -35,16 +35,15 @@ export function ChaptersScreen() {
       case 'title':
         return <SectionTitle>{row.title}</SectionTitle>;
       case 'trips':
-        return <TripRow trips={row.chapters} onPress={openChapter} />;
+        return <TripRow trips={row.trips} onPress={openChapter} />;
       case 'months':
-        return <MonthRow months={row.chapters} onPress={openChapter} />;
+        return <MonthRow months={row.months} onPress={openChapter} />;
     }
   }
 
   return (
     <Screen>
       <LegendList
-        testID="chapter-list"
         data={rows}
         keyExtractor={(row) => row.key}
         getItemType={(row) => row.type}

@@ -1,10 +1,12 @@
-import type { Chapter } from '@domain/job';
 import { LegendList } from '@legendapp/list/react-native';
+import { useMemo } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { Pill } from '@/components/Pill';
 import { Scrim } from '@/components/Scrim';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
+import type { Trip } from '@/systems/chapters/detectTrips';
+import { buildTripChapter } from '@/systems/chapters/listChapters';
 import type { ChapterSummary } from '@/systems/chapters/summarizeChapter';
 import { GUTTER } from '@/theme/layout';
 import { ChapterCover } from './ChapterCover';
@@ -29,8 +31,9 @@ export function useTripCardSize() {
   return { width, height: Math.round(width / CARD_RATIO) };
 }
 
-function TripCard({ trip, onPress }: { trip: Chapter; onPress(summary: ChapterSummary): void }) {
-  const summary = useChapterSummary(trip);
+function TripCard({ trip, onPress }: { trip: Trip; onPress(summary: ChapterSummary): void }) {
+  const chapter = useMemo(() => buildTripChapter(trip), [trip]);
+  const summary = useChapterSummary(chapter);
   return (
     <Touchable
       aria-label={describeChapter(summary)}
@@ -43,7 +46,7 @@ function TripCard({ trip, onPress }: { trip: Chapter; onPress(summary: ChapterSu
       <Pill icon={STATE_ICONS[summary.state]} label={getStateLabel(summary)} className="m-3" />
       <View className="mt-auto gap-0.5 p-4">
         <Text variant="heading" tone="onImage" numberOfLines={2}>
-          {trip.title}
+          {chapter.title}
         </Text>
         <Text variant="caption" tone="onImage" maxFontSizeMultiplier={1.3}>
           {describeContents(summary)}
@@ -54,7 +57,7 @@ function TripCard({ trip, onPress }: { trip: Chapter; onPress(summary: ChapterSu
 }
 
 interface TripRowProps {
-  trips: Chapter[];
+  trips: Trip[];
   onPress(summary: ChapterSummary): void;
 }
 
@@ -62,7 +65,6 @@ export function TripRow({ trips, onPress }: TripRowProps) {
   const { width, height } = useTripCardSize();
   return (
     <LegendList
-      testID="trip-list"
       horizontal
       data={trips}
       keyExtractor={(trip) => trip.rangeStart}

@@ -2,6 +2,7 @@ import type { Chapter } from '@domain/job';
 import { useValue } from '@legendapp/state/react';
 import { chunk, uniq } from 'es-toolkit';
 import { useMemo } from 'react';
+import type { Trip } from '@/systems/chapters/detectTrips';
 import { listMonths, listTrips } from '@/systems/chapters/listChapters';
 import { useSession } from '../common/SessionContext';
 import { MONTH_COLUMN_COUNT } from './MonthRow';
@@ -9,22 +10,23 @@ import { useRollDays } from './useRollDays';
 
 export type ChapterRow = { key: string } & (
   | { type: 'title'; title: string }
-  | { type: 'trips' | 'months'; chapters: Chapter[] }
+  | { type: 'trips'; trips: Trip[] }
+  | { type: 'months'; months: Chapter[] }
 );
 
 const getYear = ({ rangeStart }: Chapter) => rangeStart.slice(0, 4);
 
-function buildRows(trips: Chapter[], months: Chapter[]): ChapterRow[] {
+function buildRows(trips: Trip[], months: Chapter[]): ChapterRow[] {
   const rows: ChapterRow[] = [];
   if (trips.length > 0) {
     rows.push({ key: 'trips-title', type: 'title', title: 'Trips' });
-    rows.push({ key: 'trips', type: 'trips', chapters: trips });
+    rows.push({ key: 'trips', type: 'trips', trips });
   }
   for (const year of uniq(months.map(getYear))) {
     rows.push({ key: year, type: 'title', title: year });
     const yearMonths = months.filter((month) => getYear(month) === year);
-    for (const [rowIndex, chapters] of chunk(yearMonths, MONTH_COLUMN_COUNT).entries()) {
-      rows.push({ key: `${year}-${rowIndex}`, type: 'months', chapters });
+    for (const [rowIndex, rowMonths] of chunk(yearMonths, MONTH_COLUMN_COUNT).entries()) {
+      rows.push({ key: `${year}-${rowIndex}`, type: 'months', months: rowMonths });
     }
   }
   return rows;

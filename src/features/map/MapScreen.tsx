@@ -1,8 +1,8 @@
 import type { Size } from '@domain/crop';
 import type { Post } from '@domain/post';
-import { useValue } from '@legendapp/state/react';
-import { type RouteProp, useIsFocused, useRoute } from '@react-navigation/native';
-import { useMemo, useState } from 'react';
+import { observe } from '@legendapp/state';
+import { type RouteProp, useFocusEffect, useIsFocused, useRoute } from '@react-navigation/native';
+import { useCallback, useMemo, useState } from 'react';
 import { type LayoutChangeEvent, View } from 'react-native';
 import type { TabRoutes } from '@/navigation/routes';
 import { createPinIndex } from '@/systems/map/createPinIndex';
@@ -14,9 +14,17 @@ import { PinPostsSheet } from './PinPostsSheet';
 import { useMapColors } from './useMapColors';
 import { useOpenPost } from './useOpenPost';
 
+/** Each change clusters all posts again, so a hidden map does not follow them. */
+function useFocusedPosts(): Post[] {
+  const { posts$ } = useSession().posts;
+  const [posts, setPosts] = useState(() => posts$.peek());
+  useFocusEffect(useCallback(() => observe(() => setPosts(posts$.get())), [posts$]));
+  return posts;
+}
+
 export function MapScreen() {
   const { posts$ } = useSession().posts;
-  const posts = useValue(posts$);
+  const posts = useFocusedPosts();
   const { params } = useRoute<RouteProp<TabRoutes, 'Map'>>();
   const isFocused = useIsFocused();
   const colors = useMapColors();
@@ -54,7 +62,15 @@ export function MapScreen() {
       style={{ backgroundColor: colors.sea }}
       onLayout={measureView}
     >
-      {size && <PickMap size={size} pinIndex={pinIndex} focus={focus} onOpen={openPosts} />}
+      {size && (
+        <PickMap
+          key={size.width}
+          size={size}
+          pinIndex={pinIndex}
+          focus={focus}
+          onOpen={openPosts}
+        />
+      )}
       <MapHeader posts={posts} />
       {pinIndex.postCount === 0 && <NoPicksCard hasPosts={posts.length > 0} />}
       <PinPostsSheet

@@ -7,7 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { fitCamera, getVisibleBounds, SNAP_DISTANCE_PX } from '@/systems/map/camera';
 import { getPostBounds, type Pin, type PinIndex } from '@/systems/map/createPinIndex';
 import { listTownLabels } from '@/systems/map/listTownLabels';
-import { type Bounds, projectLocation } from '@/systems/map/projection';
+import { projectLocation } from '@/systems/map/projection';
 import { MapControls } from './MapControls';
 import { PhotoPin } from './PhotoPin';
 import { TileLayer } from './TileLayer';
@@ -17,6 +17,7 @@ import { useMapCamera } from './useMapCamera';
 const WORLD_CAMERA = { ...projectLocation({ lat: 20, lng: -15 }), zoom: 2 };
 /** Close enough to tell towns apart, and wide enough to show a coast or a border. */
 const PLACE_ZOOM = 8;
+const MAX_CLUSTER_FIT_ZOOM = 10;
 const MIN_CAPTION_ZOOM = 6;
 /** Keeps pins clear of the title and the controls. */
 const PADDING_PX = { left: 48, top: 124, right: 96, bottom: 64 };
@@ -24,19 +25,19 @@ const PADDING_PX = { left: 48, top: 124, right: 96, bottom: 64 };
 interface PickMapProps {
   size: Size;
   pinIndex: PinIndex;
-  /** The map centers on `post` whenever this object changes. */
+  /** Whenever this changes, the map centers on `post`, or for null fits all picks. */
   focus: { post: Post } | null;
   onOpen(posts: Post[]): void;
 }
 
 export function PickMap({ size, pinIndex, focus, onOpen }: PickMapProps) {
   const paddingPx = { ...PADDING_PX, top: PADDING_PX.top + useSafeAreaInsets().top };
-  const getFitCamera = (bounds: Bounds | null, minZoom?: number) =>
-    bounds ? fitCamera(bounds, { size, paddingPx, minZoom, maxZoom: PLACE_ZOOM }) : WORLD_CAMERA;
+  const fitOptions = { size, paddingPx, maxZoom: PLACE_ZOOM };
+  const overviewCamera = pinIndex.bounds ? fitCamera(pinIndex.bounds, fitOptions) : WORLD_CAMERA;
   const focusLocation = focus?.post.location;
   const homeCamera = focusLocation
     ? { ...projectLocation(focusLocation), zoom: PLACE_ZOOM }
-    : getFitCamera(pinIndex.bounds);
+    : overviewCamera;
 
   const { camera, snappedCamera, gesture, moveCamera, changeZoom } = useMapCamera(homeCamera, size);
   const view = useMemo(() => ({ camera, size }), [camera, size]);
@@ -44,16 +45,15 @@ export function PickMap({ size, pinIndex, focus, onOpen }: PickMapProps) {
   const hasPins = pinIndex.postCount > 0;
   const showHomeCamera = useEffectEvent(() => moveCamera(homeCamera));
   useEffect(() => {
-    if (hasPins) showHomeCamera();
-  }, [hasPins]);
-  useEffect(() => {
-    if (focus) showHomeCamera();
-  }, [focus]);
+    if (hasPins || focus) showHomeCamera();
+  }, [hasPins, focus]);
 
   function pressPin(pin: Pin) {
     const posts = pinIndex.listPosts(pin);
-    if (pin.expansionZoom === null) onOpen(posts);
-    else moveCamera(getFitCamera(getPostBounds(posts), pin.expansionZoom));
+    const postBounds = getPostBounds(posts);
+    if (pin.expansionZoom === null || !postBounds) return onOpen(posts);
+    const zoomRange = { minZoom: pin.expansionZoom, maxZoom: MAX_CLUSTER_FIT_ZOOM };
+    moveCamera(fitCamera(postBounds, { ...fitOptions, ...zoomRange }));
   }
 
   const { zoom } = snappedCamera;
@@ -82,11 +82,7 @@ export function PickMap({ size, pinIndex, focus, onOpen }: PickMapProps) {
         </View>
       </GestureDetector>
       {hasPins && (
-        <MapControls
-          zoom={zoom}
-          onZoom={changeZoom}
-          onFit={() => moveCamera(getFitCamera(pinIndex.bounds))}
-        />
+        <MapControls zoom={zoom} onZoom={changeZoom} onFit={() => moveCamera(overviewCamera)} />
       )}
     </>
   );

@@ -1,3 +1,4 @@
+import type { Coordinates } from '@domain/coordinates';
 import { isNearHome } from '@domain/findHome';
 import { DAY_MS, type LocalDate } from '@domain/localDate';
 import { findMonthlyHomes } from './findMonthlyHomes';
@@ -12,6 +13,8 @@ export interface Trip {
   rangeEnd: LocalDate;
   /** Only those away from home. */
   stops: Stop[];
+  /** Null if the roll does not show one. */
+  home: Coordinates | null;
 }
 
 function countDays(from: LocalDate, to: LocalDate): number {
@@ -46,7 +49,7 @@ export function detectTrips(days: RollDay[]): Trip[] {
     if (awayStops.length === 0) continue;
 
     if (!trip) {
-      trip = { rangeStart: date, rangeEnd: date, stops: [] };
+      trip = { rangeStart: date, rangeEnd: date, stops: [], home: homes[0] ?? null };
       trips.push(trip);
     }
     trip.rangeEnd = date;

@@ -1,4 +1,4 @@
-import { getDistanceKm } from '@domain/coordinates';
+import { type Coordinates, getDistanceKm } from '@domain/coordinates';
 import { groupBy, orderBy, sumBy, uniq } from 'es-toolkit';
 import { loadRegionNames } from '../../../assets/map/loaders';
 import { findPlace, type Place } from './findPlace';
@@ -44,24 +44,24 @@ function getCountryName({ name, regionCode }: Place): string {
   return loadRegionNames()[regionCode?.slice(0, 2) ?? ''] ?? name;
 }
 
-function joinNames(names: string[]): string {
-  return uniq(names).join(' and ');
+function joinFirstNames(places: { name: string }[]): string {
+  return uniq(places.slice(0, 2).map(({ name }) => name)).join(' and ');
 }
 
 function namePair(first: Place, second: Place): string {
   const isRegional = getDistanceKm(first.location, second.location) > REGIONAL_DISTANCE_KM;
-  return joinNames(
+  return joinFirstNames(
     [first, second].map((place) =>
-      isRegional && !place.isWellKnown ? getRegionName(place) : place.name
+      isRegional && !place.isWellKnown ? { name: getRegionName(place) } : place
     )
   );
 }
 
 /**
  * Names a trip by its main place, else by its two main places, else by its region or countries.
- * Returns null if it has no place at all, as on open sea.
+ * The country of `home` is never a name. Returns null for a trip far from every town.
  */
-export function nameTrip(stops: Stop[]): string | null {
+export function nameTrip(stops: Stop[], home: Coordinates | null): string | null {
   const visits = sampleStops(stops).flatMap(({ location, assetCount }) => {
     const place = findPlace(location);
     return place ? { ...place, assetCount } : [];
@@ -76,9 +76,13 @@ export function nameTrip(stops: Stop[]): string | null {
     return namePair(place, secondPlace);
   }
 
-  const [region] = rankVisits(visits, getRegionName);
-  if (region && getShare(region) >= DOUBLE_NAME_SHARE) return region.name;
+  const regions = rankVisits(visits, getRegionName);
+  if (regions[0] && getShare(regions[0]) >= DOUBLE_NAME_SHARE) return regions[0].name;
+
   const countries = rankVisits(visits, getCountryName);
-  const nameCount = getShare(countries[0]) >= SINGLE_NAME_SHARE ? 1 : 2;
-  return joinNames(countries.slice(0, nameCount).map(({ name }) => name));
+  const [country] = countries;
+  if (!country || getShare(country) < SINGLE_NAME_SHARE) return joinFirstNames(countries);
+  const homePlace = home && findPlace(home);
+  const isDomestic = homePlace !== null && getCountryName(homePlace) === country.name;
+  return isDomestic ? joinFirstNames(regions) : country.name;
 }

@@ -13,6 +13,8 @@ import {
 } from './projection';
 
 const CLUSTER_RADIUS_PX = 66;
+/** Smaller than the default, which makes the neighbor searches of clustering cheaper. */
+const INDEX_NODE_SIZE = 12;
 
 export interface Pin extends Point {
   key: string;
@@ -57,6 +59,7 @@ export function createPinIndex(posts: Post[]): PinIndex {
     radius: CLUSTER_RADIUS_PX,
     extent: TILE_SIZE_PX,
     maxZoom: MAX_ZOOM,
+    nodeSize: INDEX_NODE_SIZE,
     reduce(cluster, { postIndex }) {
       cluster.postIndex = Math.min(cluster.postIndex, postIndex);
     },

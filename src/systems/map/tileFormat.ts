@@ -1,13 +1,16 @@
 // The format of assets/map, shared by its generator and its reader.
 
-/** Tiles are stored for these zooms. Each also serves the zooms up to the next, magnified. */
-export const STORED_ZOOMS = [0, 2, 4, 6];
+/** Shapes are stored for these zooms. Each also serves the zooms up to the next, magnified. */
+export const SHAPE_ZOOMS = [0, 2, 4, 6];
+/** Towns have one more, so that a close view parses hundreds of them and not thousands. */
+export const TOWN_ZOOMS = [...SHAPE_ZOOMS, 8];
 
 /** The width of a stored tile in the units of its coordinates. */
 export const TILE_EXTENT = 2048;
 
-/** A pack is one file, and holds a square of this many tiles a side. */
-const PACK_WIDTH_TILES = 8;
+/** A pack is one file: a square of one zoom's tiles. The world is at most this many packs wide. */
+const MAX_PACK_COLUMN_COUNT = 8;
+const MIN_PACK_WIDTH_TILES = 8;
 
 export const TOWN_SEPARATOR = ';';
 export const FIELD_SEPARATOR = '|';
@@ -31,13 +34,14 @@ export function getTileKey({ zoom, column, row }: TileAddress): string {
 }
 
 export function getPackKey({ zoom, column, row }: TileAddress): string {
+  const width = Math.max(MIN_PACK_WIDTH_TILES, 2 ** zoom / MAX_PACK_COLUMN_COUNT);
   return getTileKey({
     zoom,
-    column: Math.floor(column / PACK_WIDTH_TILES),
-    row: Math.floor(row / PACK_WIDTH_TILES),
+    column: Math.floor(column / width),
+    row: Math.floor(row / width),
   });
 }
 
-export function getStoredZoom(zoom: number): number {
-  return Math.max(...STORED_ZOOMS.filter((storedZoom) => storedZoom <= zoom));
+export function getStoredZoom(zoom: number, storedZooms = SHAPE_ZOOMS): number {
+  return Math.max(...storedZooms.filter((storedZoom) => storedZoom <= zoom));
 }

@@ -1,16 +1,16 @@
 import type { Point } from '@domain/crop';
 import { memoize } from 'es-toolkit';
-import KDBush from 'kdbush';
 import { loadTile } from './loadTile';
-import type { Bounds } from './projection';
+import { type Bounds, containsPoint } from './projection';
 import {
   FIELD_SEPARATOR,
   getStoredZoom,
   getTileKey,
   type TileAddress,
   TOWN_SEPARATOR,
+  TOWN_ZOOMS,
 } from './tileFormat';
-import { getWorldPoint, listTiles, wrapTile } from './tileGrid';
+import { getWorldPoint, listTiles } from './tileGrid';
 
 export interface Town extends Point {
   name: string;
@@ -32,27 +32,17 @@ function parseTown(record: string, address: TileAddress): Town {
   };
 }
 
-const loadTownIndex = memoize(
-  (address: TileAddress) => {
-    const records = loadTile(address).towns?.split(TOWN_SEPARATOR) ?? [];
-    const towns = records.map((record) => parseTown(record, address));
-    const index = new KDBush(towns.length);
-    for (const { x, y } of towns) index.add(x, y);
-    return { towns, index: index.finish() };
-  },
+const loadTowns = memoize(
+  (address: TileAddress) =>
+    (loadTile(address).towns?.split(TOWN_SEPARATOR) ?? []).map((record) =>
+      parseTown(record, address)
+    ),
   { getCacheKey: getTileKey }
 );
 
 /** Returns the towns in `bounds` that have a label at `zoom`, once for each copy of the world. */
 export function listTowns(bounds: Bounds, zoom: number): Town[] {
-  return listTiles(bounds, getStoredZoom(zoom)).flatMap((address) => {
-    const { towns, index } = loadTownIndex(wrapTile(address));
-    const worldIndex = Math.floor(address.column / 2 ** address.zoom);
-    return index
-      .range(bounds.left - worldIndex, bounds.top, bounds.right - worldIndex, bounds.bottom)
-      .flatMap((townIndex) => {
-        const town = towns[townIndex];
-        return town && town.labelZoom <= zoom ? { ...town, x: town.x + worldIndex } : [];
-      });
-  });
+  return listTiles(bounds, getStoredZoom(zoom, TOWN_ZOOMS)).flatMap((address) =>
+    loadTowns(address).filter((town) => town.labelZoom <= zoom && containsPoint(bounds, town))
+  );
 }
