@@ -68,6 +68,25 @@ test('acceptance check 8: Swap replaces slide 2 from its moment and stores a dec
   ]);
 });
 
+test('a note that needs AI replaces the slide, and the edited caption stays', async ({
+  page,
+  app,
+}) => {
+  const { slides } = await openCarousel(page, app);
+  const note = 'the one with the heron';
+
+  await page.getByRole('textbox', { name: 'Caption' }).fill('Soaked.');
+  await getButton(page, 'Refine').click();
+  await page.getByLabel('Your note').pressSequentially(note);
+  await getButton(page, 'Refine it').click();
+
+  await expect.poll(() => readDecisions(app)).toMatchObject([{ action: 'refine', note }]);
+  const post = await readPost(app);
+  expect(post.caption).toBe('Soaked.');
+  expect(post.slides[0]?.assetId).not.toBe(slides[0]?.assetId);
+  await expect(page.getByText(String(post.slides[0]?.whyLine))).toBeVisible();
+});
+
 test('acceptance check 10: two taps reach the share sheet, and Yes archives the post', async ({
   page,
   app,
