@@ -48,7 +48,9 @@ export const test = base.extend<{ capture: Capture }>({
 
   capture: async ({ page }, use) => {
     async function saveImage(name: string, variant: string) {
-      await page.waitForFunction(() => [...document.images].every((image) => image.complete));
+      await page.waitForFunction(() =>
+        [...document.images].every((image) => image.complete || !image.checkVisibility())
+      );
       await page.waitForTimeout(SETTLE_MS);
       await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, variant, `${name}.png`) });
     }

@@ -29,7 +29,6 @@ test('uploads: every phase', async ({ app, page, capture }) => {
   await pressButton('Keep going');
 
   await app.setSwitches({ isStorageFull: false });
-  await pressButton('Try again');
   await page.getByText('Needs you · 1').waitFor({ timeout: 120_000 });
   await capture('uploads-needs-you', { isMainScreen: true });
 

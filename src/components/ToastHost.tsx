@@ -4,24 +4,29 @@ import { useEffect } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { GUTTER } from '@/theme/layout';
 import { useBottomPadding } from '@/theme/useBottomPadding';
+import { useColors } from '@/theme/useColors';
 import { useSpring } from '@/theme/useSpring';
-import { Button } from './Button';
 import { Text } from './Text';
+import { Touchable } from './Touchable';
 import { toast$ } from './toast';
 
-const TOAST_DURATION_MS = 5000;
+const MIN_DURATION_MS = 5000;
+const READING_MS_PER_CHARACTER = 70;
 /** Clears the tab bar and a screen's bottom buttons. */
 const BOTTOM_OFFSET = 68;
 
+/** Shows the current toast in inverted colors, so that it cannot be mistaken for content. */
 export function ToastHost() {
   const toast = useValue(toast$);
+  const colors = useColors();
   const bottom = useBottomPadding() + BOTTOM_OFFSET;
   const spring = useSpring();
 
   useEffect(() => {
     if (!toast) return;
     AccessibilityInfo.announceForAccessibility(toast.message);
-    const timer = setTimeout(() => toast$.set(null), TOAST_DURATION_MS);
+    const durationMs = Math.max(MIN_DURATION_MS, toast.message.length * READING_MS_PER_CHARACTER);
+    const timer = setTimeout(() => toast$.set(null), durationMs);
     return () => clearTimeout(timer);
   }, [toast]);
 
@@ -37,20 +42,24 @@ export function ToastHost() {
     >
       <View
         role="status"
-        className="min-h-[52px] flex-row items-center rounded-card border border-raised bg-surface pr-1 pl-4"
-        style={{ boxShadow: '0 6px 20px rgba(0,0,0,0.3)' }}
+        className="min-h-[52px] flex-row items-center rounded-card"
+        style={{ backgroundColor: colors.primary, boxShadow: '0 6px 20px rgba(0,0,0,0.3)' }}
       >
-        <Text className="flex-1 py-3 pr-3">{message}</Text>
+        <Text tone="background" className="flex-1 px-4 py-3">
+          {message}
+        </Text>
         {action && (
-          <Button
-            label={action.label}
-            variant="link"
-            size="small"
+          <Touchable
+            className="justify-center self-stretch px-4"
             onPress={() => {
               toast$.set(null);
               action.onPress();
             }}
-          />
+          >
+            <Text variant="label" tone="background" className="underline">
+              {action.label}
+            </Text>
+          </Touchable>
         )}
       </View>
     </Motion.View>

@@ -1,15 +1,19 @@
 import { mapKeys } from 'es-toolkit';
 import { vars } from 'nativewind';
 import type { PropsWithChildren } from 'react';
-import { View } from 'react-native';
-import { useColors } from './useColors';
+import { useColorScheme, View } from 'react-native';
+import { colorsByScheme } from './colors';
+import { ColorSchemeContext } from './useColors';
 
 export function ThemeProvider({ children }: PropsWithChildren) {
-  const colors = useColors();
+  const scheme = useColorScheme() === 'light' ? 'light' : 'dark';
+  const colors = colorsByScheme[scheme];
   const variables = mapKeys({ ...colors, control: colors.surface }, (_, name) => `--${name}`);
   return (
-    <View className="flex-1" style={vars(variables)}>
-      <View className="flex-1 bg-background">{children}</View>
-    </View>
+    <ColorSchemeContext value={scheme}>
+      <View className="flex-1" style={vars(variables)}>
+        <View className="flex-1 bg-background">{children}</View>
+      </View>
+    </ColorSchemeContext>
   );
 }

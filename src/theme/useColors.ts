@@ -1,11 +1,13 @@
-import { useColorScheme } from 'react-native';
+import { createContext, useContext } from 'react';
 import { type Colors, colorsByScheme } from './colors';
 
+export const ColorSchemeContext = createContext<keyof typeof colorsByScheme>('dark');
+
 export function useIsDark(): boolean {
-  return useColorScheme() !== 'light';
+  return useContext(ColorSchemeContext) === 'dark';
 }
 
 /** Returns the theme's values, for props that take no class name. */
 export function useColors(): Colors {
-  return colorsByScheme[useIsDark() ? 'dark' : 'light'];
+  return colorsByScheme[useContext(ColorSchemeContext)];
 }

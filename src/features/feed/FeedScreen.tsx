@@ -16,6 +16,9 @@ import { FeedFooter } from './FeedFooter';
 import { FeedHeader } from './FeedHeader';
 import { StoryRow } from './StoryRow';
 
+/** A day's title. A larger estimate leaves the list short of containers. */
+const MIN_ROW_HEIGHT = 50;
+
 export function FeedScreen() {
   const { curation, library, posts } = useSession();
   const navigation = useNavigation();
@@ -54,7 +57,7 @@ export function FeedScreen() {
         getItemType={(row) => row.type}
         renderItem={renderRow}
         recycleItems={false}
-        estimatedItemSize={240}
+        estimatedItemSize={MIN_ROW_HEIGHT}
         maintainVisibleContentPosition={false}
         ListHeaderComponent={<FeedHeader postCount={feedPosts.length} />}
         ListFooterComponent={<FeedFooter />}

@@ -38,10 +38,15 @@ export function StoryRow({ posts, onPress }: StoryRowProps) {
         >
           <View className="absolute inset-0">
             {post.slides[0] && <SlideImage slide={post.slides[0]} frameRatio={CARD_RATIO} />}
-            <Scrim startFraction={0.5} />
+            <Scrim startFraction={0.4} />
           </View>
           <Pill icon={post.locked ? 'lock-closed' : 'phone-portrait-outline'} label="Story · 1" />
           <View className="mt-auto px-0.5">
+            {post.placeLabel && (
+              <Text variant="overline" tone="onImage" maxFontSizeMultiplier={1.3}>
+                {formatDate(post.date)}
+              </Text>
+            )}
             <Text
               variant="heading"
               tone="onImage"
@@ -51,7 +56,7 @@ export function StoryRow({ posts, onPress }: StoryRowProps) {
               {getPostTitle(post)}
             </Text>
             <Text variant="caption" tone="onImage" maxFontSizeMultiplier={1.3}>
-              {formatDate(post.date)} · {getPostStateLabel(post)}
+              {getPostStateLabel(post)}
             </Text>
           </View>
         </Touchable>

@@ -16,16 +16,19 @@ export function PermissionLayout({ tiles, title, actions, children }: Permission
   const paddingBottom = useBottomPadding();
   return (
     <Screen>
-      <ScrollView contentContainerClassName="grow justify-center gap-5 p-4">
-        <TileFan tiles={tiles} tileWidth={Math.min(142, height * 0.16)} />
-        <Text variant="title" role="heading">
-          {title}
-        </Text>
-        {children}
+      {/* The actions scroll with the text, so that nobody consents to a point that is out of view. */}
+      <ScrollView contentContainerClassName="grow gap-5 px-4 pt-4">
+        <View className="grow justify-center gap-5">
+          <TileFan tiles={tiles} tileWidth={Math.min(142, height * 0.16)} />
+          <Text variant="title" role="heading">
+            {title}
+          </Text>
+          {children}
+        </View>
+        <View className="gap-2" style={{ paddingBottom }}>
+          {actions}
+        </View>
       </ScrollView>
-      <View className="gap-2 px-4 pt-2" style={{ paddingBottom }}>
-        {actions}
-      </View>
     </Screen>
   );
 }

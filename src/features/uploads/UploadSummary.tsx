@@ -44,7 +44,7 @@ export function UploadSummary({ status }: { status: UploadStatus }) {
       <View className="flex-row items-center gap-1.5">
         <Icon name="lock-closed" size={12} tone="secondary" />
         <Text variant="caption" tone="secondary" className="flex-1">
-          Private to you · {formatBytes(storedBytes)} of small copies
+          Private to you{storedBytes > 0 && ` · ${formatBytes(storedBytes)} of small copies`}
         </Text>
       </View>
     </Card>

@@ -21,12 +21,19 @@ import { ProblemList } from './ProblemList';
 import { UploadSummary } from './UploadSummary';
 import { WaitingStrip } from './WaitingStrip';
 
+const MAX_ACTIVE_ROW_COUNT = 3;
+
 export function UploadsScreen() {
   const { uploads } = useSession();
   const navigation = useNavigation();
   const status = useValue(uploads.status$);
   const paddingBottom = useBottomPadding();
-  const { phase, active, problems, waitingAssetIds } = status;
+  const { phase, problems } = status;
+  const active = status.active.slice(0, MAX_ACTIVE_ROW_COUNT);
+  const waitingAssetIds = [
+    ...status.active.slice(active.length).map(({ assetId }) => assetId),
+    ...status.waitingAssetIds,
+  ];
   const isPaused = phase === 'paused';
 
   const pauseButton = (

@@ -31,9 +31,11 @@ export function describeProgress(status: UploadStatus, jobs: Job[]): Progress | 
   const dayCount = sumBy(openJobs, (job) => job.dates.length);
   const curatedDayCount = dayCount - sumBy(openJobs, (job) => job.pendingDates.length);
   if (curatedDayCount < dayCount) {
+    // The job arrives a moment before the assets that the queue works from.
+    const hasBegun = status.uploadedCount > 0 || openJobs.some((job) => job.state === 'curating');
     return {
       icon: 'sparkles-outline',
-      title: 'Choosing your picks',
+      title: hasBegun ? 'Choosing your picks' : 'Getting ready',
       detail: `${curatedDayCount} of ${formatCount(dayCount, 'day')}`,
       fraction: curatedDayCount / dayCount,
     };
