@@ -25,7 +25,7 @@ textarea {
   outline: none;
 }
 /* On a phone, a multi-line field grows with its text. */
-#root textarea {
+textarea {
   field-sizing: content;
 }
 
