@@ -26,7 +26,7 @@ interface Upload {
   content: Uint8Array | null;
 }
 
-export const SLOW_CHUNK_DELAY_MS = 1_000;
+const SLOW_CHUNK_DELAY_MS = 1_000;
 
 /** Keeps files in memory. A transfer advances one chunk at a time and checks `behavior` at each. */
 export class FakeMediaStore implements MediaStore {

@@ -1,5 +1,5 @@
 export const MEBIBYTE = 1024 ** 2;
-export const GIBIBYTE = 1024 ** 3;
+const GIBIBYTE = 1024 ** 3;
 
 export const COPY_JPEG_QUALITY = 0.8;
 /** Above the size of pure noise at `MAX_COPY_EDGE_PX` and `COPY_JPEG_QUALITY`. */
@@ -8,7 +8,7 @@ export const MAX_VIDEO_BYTES = 2 * GIBIBYTE;
 export const ACCOUNT_QUOTA_BYTES = 50 * GIBIBYTE;
 
 /** An interruption loses at most the chunks in flight, so chunks are small. */
-export const CHUNK_BYTES = MEBIBYTE;
+export const CHUNK_BYTES = 1 * MEBIBYTE;
 
 export function getChunkCount(size: number): number {
   return Math.ceil(size / CHUNK_BYTES);

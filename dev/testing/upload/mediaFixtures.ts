@@ -5,16 +5,14 @@ export function computeSha256(bytes: Uint8Array): string {
   return createHash('sha256').update(bytes).digest('hex');
 }
 
-/** Returns a function that yields the next bytes of a reproducible random stream. */
-export function createRandomStream(seed: number): (length: number) => Buffer {
+function createRandomBytes(seed: number, length: number): Buffer {
   const key = createHash('sha256').update(String(seed)).digest();
-  const cipher = createCipheriv('aes-256-ctr', key, Buffer.alloc(16));
-  return (length) => cipher.update(Buffer.alloc(length));
+  return createCipheriv('aes-256-ctr', key, Buffer.alloc(16)).update(Buffer.alloc(length));
 }
 
 /** Returns a small JPEG of noise. Each seed gives different bytes. */
 export function createJpeg(seed: number, width = 64, height = 48): Promise<Buffer> {
-  const pixels = createRandomStream(seed)(width * height * 3);
+  const pixels = createRandomBytes(seed, width * height * 3);
   return sharp(pixels, { raw: { width, height, channels: 3 } })
     .jpeg()
     .toBuffer();
@@ -22,7 +20,7 @@ export function createJpeg(seed: number, width = 64, height = 48): Promise<Buffe
 
 /** Returns random bytes behind an MP4 signature. The server does not decode a video's body. */
 export function createVideoBytes(seed: number, size: number): Buffer {
-  const bytes = createRandomStream(seed)(size);
+  const bytes = createRandomBytes(seed, size);
   bytes.write('ftyp', 4, 'latin1');
   return bytes;
 }

@@ -7,7 +7,6 @@ import { getAssetReferences } from '@functions/media/readAssetState';
 import { getUserReferences } from '@functions/references';
 import type { UserContext } from '@functions/ServerContext';
 import express, { type RequestHandler } from 'express';
-import type { Request } from 'firebase-functions/https';
 import { UnsecuredJWT } from 'jose';
 import { createTestContext } from '../createTestContext';
 import { buildAsset } from '../factories';
@@ -25,7 +24,7 @@ export async function startMediaServer(middleware: RequestHandler[] = []) {
   const server = express()
     .use(express.json(parserOptions), express.raw({ ...parserOptions, type: '*/*' }))
     .use(...middleware, (request, response) =>
-      handleMediaRequest(context, request as Request, response)
+      handleMediaRequest(context, request as Parameters<typeof handleMediaRequest>[1], response)
     )
     .listen(0, '127.0.0.1');
   await once(server, 'listening');

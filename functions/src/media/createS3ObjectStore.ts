@@ -1,7 +1,7 @@
 import { chunk, once } from 'es-toolkit';
 import type { ObjectStore } from './ObjectStore';
 
-export interface S3Settings {
+interface S3Settings {
   endpoint: string;
   region: string;
   bucket: string;

@@ -8,7 +8,7 @@ import type { UploadScheduler } from './createUploadScheduler';
 import type { UploadPhase, UploadProblem, UploadStatus } from './UploadQueue';
 import { estimateBytes, type UploadWork } from './UploadWork';
 
-export interface UploadConditions {
+interface UploadConditions {
   isPaused: boolean;
   connection: Connection;
   allowsMobileData: boolean;

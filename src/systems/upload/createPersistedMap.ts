@@ -1,7 +1,7 @@
 import { logFailure } from '@/utils/logFailure';
 import type { UserStorage } from '../storage/createUserStorage';
 
-export interface PersistedMap<Value> {
+interface PersistedMap<Value> {
   entries: ReadonlyMap<string, Value>;
   /** Takes effect at once. The promise resolves after the write, and never rejects. */
   setAll(entries: [string, Value][]): Promise<void>;

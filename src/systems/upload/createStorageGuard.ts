@@ -4,7 +4,7 @@ import { disposeOnAbort } from '@/utils/disposeOnAbort';
 import { logFailure } from '@/utils/logFailure';
 import type { SessionScope } from '../session/SessionScope';
 
-export const STORAGE_POLL_INTERVAL_MS = 10_000;
+const STORAGE_POLL_INTERVAL_MS = 10_000;
 /** Free space varies a little by itself, which is no reason to transcode a video again. */
 const MIN_FREED_BYTES = 20 * MEBIBYTE;
 

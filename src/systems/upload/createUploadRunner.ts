@@ -21,7 +21,7 @@ export const CONCURRENCY = {
   video: { preparing: 1, sending: 1 },
 };
 
-export interface UploadAttempt {
+interface UploadAttempt {
   work: UploadWork;
   signal: AbortSignal;
   onProgress(progress: Omit<ActiveUpload, 'assetId'>): void;
