@@ -9,7 +9,7 @@ test('acceptance check 2: a new account on the same device gets no credits', asy
   await expect(page.getByRole('button', { name: /^300 credits/ })).toBeVisible();
   await page.getByRole('tab', { name: 'Settings' }).click();
   await page.getByRole('button', { name: 'Delete account' }).click();
-  await page.getByLabel('Type DELETE to confirm').fill('DELETE');
+  await page.getByLabel('Type DELETE to confirm').pressSequentially('DELETE');
   await page.getByRole('button', { name: 'Delete my account' }).click();
   await page.getByRole('button', { name: 'Done' }).click();
 

@@ -1,6 +1,7 @@
 import { type Crop, getCropCenter, type Size } from '@domain/crop';
-import { Image, type ImageProps } from 'expo-image';
+import type { ImageProps } from 'expo-image';
 import type { ImageStyle } from 'react-native';
+import { FillImage } from './FillImage';
 
 interface CropLayout {
   imageSize: Size;
@@ -26,12 +27,5 @@ export function getCropStyle({ imageSize, crop, frameRatio }: CropLayout) {
 
 /** Fills a clipping parent with one rectangle of an image. */
 export function CroppedImage({ imageSize, crop, frameRatio, ...props }: CropLayout & ImageProps) {
-  return (
-    <Image
-      alt=""
-      transition={120}
-      style={getCropStyle({ imageSize, crop, frameRatio })}
-      {...props}
-    />
-  );
+  return <FillImage style={getCropStyle({ imageSize, crop, frameRatio })} {...props} />;
 }

@@ -1,7 +1,15 @@
 import { Image, type ImageProps } from 'expo-image';
 import { StyleSheet } from 'react-native';
 
-/** A decorative image that covers its parent. */
+/** A decorative image that covers its parent. No disk cache keeps a copy of a private photo. */
 export function FillImage(props: ImageProps) {
-  return <Image alt="" transition={120} style={StyleSheet.absoluteFill} {...props} />;
+  return (
+    <Image
+      alt=""
+      cachePolicy="memory"
+      transition={120}
+      style={StyleSheet.absoluteFill}
+      {...props}
+    />
+  );
 }

@@ -24,7 +24,10 @@ interface SheetProps extends PropsWithChildren {
   isDismissible?: boolean;
 }
 
-/** A bottom sheet that fits its content and scrolls when the content is taller than the screen. */
+/**
+ * A bottom sheet that fits its content and scrolls when the content is taller than the screen.
+ * `children` update one render late, so the value of a text field must be state inside the sheet.
+ */
 export function Sheet({
   isOpen,
   onClose,
@@ -127,7 +130,9 @@ export function Sheet({
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={{ paddingBottom: bottomPadding }}
       >
-        <SheetContext value>{contentRef.current}</SheetContext>
+        <View style={{ pointerEvents: isOpen ? 'auto' : 'none' }}>
+          <SheetContext value>{contentRef.current}</SheetContext>
+        </View>
       </BottomSheetScrollView>
     </BottomSheetModal>
   );

@@ -29,9 +29,9 @@ export interface CaptureDetails {
 export interface CameraRoll {
   getAccess(): Promise<PhotoAccess>;
   requestAccess(): Promise<PhotoAccess>;
-  /** Lets the user extend limited access. Resolves when the picker has closed. */
+  /** Lets the user extend limited access. The new selection is reported through `subscribe`. */
   presentLimitedPicker(): Promise<void>;
-  /** Lists newest first. Hidden assets are omitted. */
+  /** Lists newest first, without hidden assets. `offset` is 0 or the end of an earlier page. */
   listItems(page: { offset: number; limit: number }): Promise<CameraRollItem[]>;
   /** Never downloads the original. */
   readDetails(localId: string): Promise<CaptureDetails>;

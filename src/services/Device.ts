@@ -7,6 +7,6 @@ export interface Device {
   openSettings(): Promise<void>;
   openUrl(url: string): Promise<void>;
   playHaptic(kind: HapticKind): void;
-  /** Calls `onChange` when the app enters or leaves the foreground. */
+  /** Reports whether the app is in the foreground, now and after each change. */
   subscribeToForeground(onChange: (isForeground: boolean) => void): () => void;
 }

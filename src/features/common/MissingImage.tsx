@@ -28,7 +28,7 @@ export function MissingImage({ assetId, hasMessage }: { assetId: string; hasMess
   const source = useRemoteSource(assetId);
   return (
     <View className="absolute inset-0 bg-neutral-700">
-      {source && <FillImage source={source} blurRadius={BLUR_RADIUS} cachePolicy="memory" />}
+      {source && <FillImage source={source} blurRadius={BLUR_RADIUS} />}
       <View className="flex-1 items-center justify-center gap-2 bg-black/60 px-2">
         <Icon name="eye-off-outline" size={hasMessage ? 28 : 16} tone="onImage" />
         {hasMessage && (

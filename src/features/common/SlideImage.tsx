@@ -3,6 +3,7 @@ import { useValue } from '@legendapp/state/react';
 import { CroppedImage } from '@/components/CroppedImage';
 import { MissingImage } from './MissingImage';
 import { useSession } from './SessionContext';
+import { useLocalImageSource } from './useLocalImageSource';
 
 interface SlideImageProps {
   slide: Candidate;
@@ -14,10 +15,10 @@ interface SlideImageProps {
 
 /** Fills its parent with a slide's crop of the local original. A video shows its poster frame. */
 export function SlideImage({ slide, frameRatio, isCompact = false }: SlideImageProps) {
-  const { library, services } = useSession();
-  const localId = useValue(() => library.getLocalId(slide.assetId));
+  const { library } = useSession();
+  const source = useLocalImageSource(slide.assetId);
   const isScanComplete = useValue(() => library.scanState$.get() === 'complete');
-  if (!localId) {
+  if (!source) {
     return (
       isScanComplete && (
         <MissingImage key={slide.assetId} assetId={slide.assetId} hasMessage={!isCompact} />
@@ -26,7 +27,7 @@ export function SlideImage({ slide, frameRatio, isCompact = false }: SlideImageP
   }
   return (
     <CroppedImage
-      source={services.cameraRoll.getDisplayUri(localId)}
+      source={source}
       recyclingKey={slide.assetId}
       imageSize={slide}
       crop={slide.crop}

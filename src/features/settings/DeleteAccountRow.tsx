@@ -1,5 +1,6 @@
 import { useValue } from '@legendapp/state/react';
 import { useState } from 'react';
+import { Keyboard } from 'react-native';
 import { Button } from '@/components/Button';
 import { ConfirmSheet } from '@/components/ConfirmSheet';
 import { ListRow } from '@/components/ListRow';
@@ -23,6 +24,12 @@ export function DeleteAccountRow() {
     setIsConfirming(true);
   }
 
+  function confirmDeletion() {
+    // The keyboard would cover the message of a failure.
+    Keyboard.dismiss();
+    void deletion.run();
+  }
+
   return (
     <>
       <ListRow
@@ -38,7 +45,7 @@ export function DeleteAccountRow() {
         confirmLabel="Delete my account"
         canConfirm={typedText.trim().toUpperCase() === CONFIRMATION_WORD}
         isRunning={deletion.isRunning}
-        onConfirm={() => deletion.run()}
+        onConfirm={confirmDeletion}
         onClose={() => setIsConfirming(false)}
       >
         <Text variant="caption" tone="secondary">
@@ -56,7 +63,6 @@ export function DeleteAccountRow() {
         )}
         <TextField
           label={`Type ${CONFIRMATION_WORD} to confirm`}
-          value={typedText}
           onChangeText={setTypedText}
           autoCapitalize="characters"
           autoCorrect={false}
