@@ -1,9 +1,12 @@
 import type { Post } from '@domain/post';
 import { useValue } from '@legendapp/state/react';
 import { useIsFocused, useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { View } from 'react-native';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import {
+  KeyboardAwareScrollView,
+  type KeyboardAwareScrollViewRef,
+} from 'react-native-keyboard-controller';
 import { IconButton } from '@/components/IconButton';
 import { NavigationBar } from '@/components/NavigationBar';
 import { GUTTER } from '@/theme/layout';
@@ -56,6 +59,10 @@ export function PostEditor({ post, onDiscard }: PostEditorProps) {
   const alternatives = useValue(() =>
     post.alternatives.filter(({ assetId }) => library.getLocalId(assetId) !== null)
   );
+
+  // On a short screen the caption starts below the fold.
+  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
+  useEffect(() => scrollRef.current?.flashScrollIndicators?.(), []);
   if (!slide) return null;
 
   function selectSlide(nextIndex: number) {
@@ -81,6 +88,7 @@ export function PostEditor({ post, onDiscard }: PostEditorProps) {
         }
       />
       <KeyboardAwareScrollView
+        ref={scrollRef}
         bottomOffset={KEYBOARD_OFFSET}
         keyboardDismissMode="interactive"
         keyboardShouldPersistTaps="handled"

@@ -1,11 +1,13 @@
 import type { Post, Slide } from '@domain/post';
 import { useValue } from '@legendapp/state/react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Button } from '@/components/Button';
 import { useSession } from '../common/SessionContext';
 
 /** The buttons share the row equally, and wrap when large text needs more width. */
 const BUTTON_CLASSES = 'min-w-[30%] grow px-2';
+/** Fits the longer word, so that on a narrow phone the label wraps and the row does not. */
+const NO_ALTERNATIVES_WIDTH = 96;
 
 interface SlideActionsProps {
   post: Post;
@@ -23,6 +25,7 @@ export function SlideActions({
   onRefine,
 }: SlideActionsProps) {
   const { posts, services } = useSession();
+  const { fontScale } = useWindowDimensions();
   const refiningSlideId = useValue(() => posts.getPendingRefinement(post.id)?.slideId);
   const isRefining = refiningSlideId === slide.id;
 
@@ -47,7 +50,8 @@ export function SlideActions({
         icon={hasAlternatives ? 'swap-horizontal' : undefined}
         variant="secondary"
         size="small"
-        className={BUTTON_CLASSES}
+        className={hasAlternatives ? BUTTON_CLASSES : 'grow-[8] px-0'}
+        style={hasAlternatives ? undefined : { flexBasis: NO_ALTERNATIVES_WIDTH * fontScale }}
         disabled={!hasAlternatives || isRefining}
         onPress={onSwap}
       />

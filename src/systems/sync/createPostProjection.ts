@@ -5,21 +5,31 @@ import type { OutboxEntry } from './OutboxEntry';
 
 /**
  * Returns a function that applies pending entries to server posts and sorts them newest first.
- * A post whose content equals that of the previous call keeps its identity, so its rows skip
- * rendering when another post changes or when the server confirms a change.
+ * Posts without an entry keep their identity, and so does a changed post while its content stays
+ * the same, so rows skip rendering when another post changes.
  */
 export function createPostProjection() {
-  let previousPosts = new Map<string, Post>();
+  let previousServerPosts: Post[] = [];
+  let sortedPosts: Post[] = [];
+  let previousChangedPosts = new Map<string, Post>();
 
   return (serverPosts: Post[], entries: OutboxEntry[]): Post[] => {
+    // No edit changes the order, so a keystroke needs no sort.
+    if (serverPosts !== previousServerPosts) sortedPosts = sortNewestFirst(serverPosts);
+    previousServerPosts = serverPosts;
+
     const entriesByPostId = groupBy(entries, (entry) => entry.postId);
-    const posts = serverPosts.map((serverPost) => {
-      const post = (entriesByPostId[serverPost.id] ?? []).reduce(applyEntry, serverPost);
-      const previousPost = previousPosts.get(post.id);
-      return previousPost && isEqual(previousPost, post) ? previousPost : post;
+    const changedPosts = new Map<string, Post>();
+    const posts = sortedPosts.map((serverPost) => {
+      const post = entriesByPostId[serverPost.id]?.reduce(applyEntry, serverPost);
+      if (!post) return serverPost;
+      const previousPost = previousChangedPosts.get(post.id);
+      const stablePost = previousPost && isEqual(previousPost, post) ? previousPost : post;
+      changedPosts.set(post.id, stablePost);
+      return stablePost;
     });
-    previousPosts = new Map(posts.map((post) => [post.id, post]));
-    return posts.sort(compareNewestFirst);
+    previousChangedPosts = changedPosts;
+    return posts;
   };
 }
 
@@ -30,12 +40,14 @@ function applyEntry(post: Post, { request }: OutboxEntry): Post {
   return changedPost ?? post;
 }
 
-function compareNewestFirst(a: Post, b: Post): number {
-  if (a.date !== b.date) return a.date < b.date ? 1 : -1;
-  return getStartTime(b) - getStartTime(a) || (a.id < b.id ? -1 : 1);
+function sortNewestFirst(posts: Post[]): Post[] {
+  return [...posts].sort((a, b) => {
+    if (a.date !== b.date) return a.date < b.date ? 1 : -1;
+    return getStartTime(b) - getStartTime(a) || (a.id < b.id ? -1 : 1);
+  });
 }
 
-/** Includes the alternatives, so that no edit of a post changes its position. */
+/** Includes the alternatives, so that a swap or a removal does not move the post. */
 function getStartTime({ slides, alternatives }: Post): number {
   return Math.min(...[...slides, ...alternatives].map((candidate) => candidate.takenAt));
 }
