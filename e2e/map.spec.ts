@@ -22,11 +22,11 @@ test('a pin opens its post, and the small map leads back to the pin', async ({ p
 
   await app.setSwitches({ network: 'offline' });
 
-  await test.step('a drag moves the pins with the map', async () => {
+  await test.step('a drag that starts on a pin moves the map and opens nothing', async () => {
     const start = await getCenter(portoPin);
-    await page.mouse.move(40, 400);
+    await page.mouse.move(start.x, start.y);
     await page.mouse.down();
-    await page.mouse.move(40, 520, { steps: 6 });
+    await page.mouse.move(start.x, start.y + 120, { steps: 6 });
     await expect.poll(async () => (await getCenter(portoPin)).y).toBeGreaterThan(start.y + 60);
     await page.mouse.up();
     await pressButton(page, 'Show all picks');
@@ -37,6 +37,7 @@ test('a pin opens its post, and the small map leads back to the pin', async ({ p
     await pressButton(page, '2 picks at Lisbon. Show them');
     await expect(page.getByRole('dialog').getByRole('button', { name: /Lisbon/ })).toHaveCount(2);
     await pressButton(page, 'Close');
+    await page.getByRole('dialog').waitFor({ state: 'detached' });
   });
 
   await portoPin.click();

@@ -7,7 +7,7 @@ test('chapters: from the list to a finished chapter', async ({ app, page, captur
   await page.getByRole('heading', { name: 'Trips' }).waitFor();
   await capture('chapters', { isMainScreen: true });
 
-  await pressButton(page, /^Interlaken and Zermatt|^Zermatt and Interlaken/);
+  await pressButton(page, /^Zermatt and Interlaken/);
   await capture('chapters-confirm', { isMainScreen: true });
 
   await pressButton(page, /^Curate ·/);

@@ -16,6 +16,13 @@ test('map: clusters, a shared pin and the small map', async ({ app, page, captur
     .first()
     .click();
   await capture('map-shared-pin');
+
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: /^Carousel/ })
+    .click();
+  await page.getByRole('button', { name: /on the map$/ }).waitFor();
+  await capture('map-small-in-post');
 });
 
 test('map: no located picks', async ({ app, page, capture }) => {

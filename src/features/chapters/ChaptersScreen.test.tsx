@@ -129,10 +129,10 @@ describe('the chapter page', () => {
     expect(screen.getByText('Queued')).toBeOnTheScreen();
   });
 
-  test('a chapter past the size limit is refused before any request', async () => {
-    const items = buildDay('2024-05-04', 21);
-    await renderChapters(ChapterScreen, { items });
-    expect(screen.getByText(/holds up to 20 .* this one has 21/)).toBeOnTheScreen();
-    expect(screen.queryByRole('button', { name: /^Curate/ })).toBeNull();
+  test('a chapter past the size limit says so, and starts with as many assets as fit', async () => {
+    const { calls } = await renderChapters(ChapterScreen, { items: buildDay('2024-05-04', 23) });
+    expect(screen.getByText(/up to 20 photos and videos at a time.*the other 3/)).toBeOnTheScreen();
+    await pressButton('Curate · up to 20 credits');
+    expect(findInput(calls, 'registerAssets').assets).toHaveLength(20);
   });
 });

@@ -2,13 +2,11 @@ import { MAX_JOB_ASSET_COUNT } from '@domain/limits';
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import { Button } from '@/components/Button';
-import { Notice } from '@/components/Notice';
 import { Text } from '@/components/Text';
 import type { ChapterSummary } from '@/systems/chapters/summarizeChapter';
 import { formatCount, formatNumber } from '@/utils/formatCount';
 import { useCreditBalance, useIsOffline } from '../common/SessionContext';
 import { useStartCuration } from '../common/useStartCuration';
-import { formatPrice } from './describeChapter';
 
 interface CurateActionProps {
   summary: ChapterSummary;
@@ -26,23 +24,14 @@ function describeBalance(balance: number, price: number): string {
 
 /** Charges for the chapter's remaining assets and starts its job, or opens the Store. */
 export function CurateAction({ summary, verb, onStarted }: CurateActionProps) {
-  const { chapter, chargeableAssets: assets } = summary;
+  const { chapter, chargeableAssets } = summary;
+  const assets = chargeableAssets.slice(0, MAX_JOB_ASSET_COUNT);
+  const remainingCount = chargeableAssets.length - assets.length;
   const navigation = useNavigation();
   const balance = useCreditBalance();
   const isOffline = useIsOffline();
   const start = useStartCuration(onStarted);
   const price = assets.length;
-
-  if (price > MAX_JOB_ASSET_COUNT) {
-    return (
-      <Notice
-        isError
-        icon="alert-circle-outline"
-        title="Too many for one chapter"
-        message={`A chapter holds up to ${formatNumber(MAX_JOB_ASSET_COUNT)} photos and videos, and this one has ${formatNumber(price)}. Curate a shorter trip or month from these dates first.`}
-      />
-    );
-  }
 
   function curateChapter() {
     if (price > balance) navigation.navigate('Store', { requiredCredits: price });
@@ -51,8 +40,14 @@ export function CurateAction({ summary, verb, onStarted }: CurateActionProps) {
 
   return (
     <View className="gap-2.5">
+      {remainingCount > 0 && (
+        <Text tone="accent">
+          Dayroll curates up to {formatNumber(MAX_JOB_ASSET_COUNT)} photos and videos at a time.
+          Start with the earliest, then come back for the other {formatNumber(remainingCount)}.
+        </Text>
+      )}
       <Button
-        label={`${verb} · up to ${formatPrice(summary)}`}
+        label={`${verb} · up to ${formatCount(price, 'credit')}`}
         isLoading={start.isRunning}
         disabled={isOffline || price === 0}
         onPress={curateChapter}

@@ -19,11 +19,7 @@ function HistoryScan() {
   const cardSize = useTripCardSize();
   return (
     <View className="gap-4">
-      <Notice
-        icon="search-outline"
-        title={SCAN_TITLE}
-        message="This happens on your phone. Nothing is uploaded."
-      >
+      <Notice icon="search-outline" title={SCAN_TITLE} message="It all stays on your phone.">
         <ProgressBar fraction={fraction} label={SCAN_TITLE} />
       </Notice>
       <View className="-mr-4 flex-row gap-3 overflow-hidden">

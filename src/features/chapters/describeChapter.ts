@@ -14,7 +14,10 @@ export function formatRange({ rangeStart, rangeEnd }: Chapter): string {
 }
 
 export function describeAssets({ assets }: ChapterSummary): string {
-  return assets.length > 0 ? formatAssetCount(assets) : 'Not on this phone';
+  if (assets.length === 0) return 'Not on this phone';
+  // "Photos and videos" is too long for a month's tile.
+  const isMixed = assets.some(({ kind }) => kind !== assets[0]?.kind);
+  return isMixed ? formatCount(assets.length, 'item') : formatAssetCount(assets);
 }
 
 /** Returns `22–24 May · 21 photos`. */
@@ -22,7 +25,7 @@ export function describeContents(summary: ChapterSummary): string {
   return `${formatRange(summary.chapter)} · ${describeAssets(summary)}`;
 }
 
-export function formatPrice({ chargeableAssets }: ChapterSummary): string {
+function formatPrice({ chargeableAssets }: ChapterSummary): string {
   return formatCount(chargeableAssets.length, 'credit');
 }
 

@@ -1,5 +1,5 @@
 import { memo } from 'react';
-import Svg, { G, Path, Rect } from 'react-native-svg';
+import Svg, { G, Path } from 'react-native-svg';
 import { loadTileSection } from '@/systems/map/loadTile';
 import { TILE_SIZE_PX } from '@/systems/map/projection';
 import type { TileAddress } from '@/systems/map/tileFormat';
@@ -9,7 +9,7 @@ import { useMapColors } from './useMapColors';
 const OVERLAP_PX = 2;
 const DRAWN_SIZE_PX = TILE_SIZE_PX + OVERLAP_PX;
 
-/** The coasts, water and borders of one tile. */
+/** The land, inland water and borders of one tile. The parent supplies the color of the sea. */
 export const MapTile = memo(function MapTile(address: TileAddress) {
   const colors = useMapColors();
   const { tile, left, top, width } = loadTileSection(address);
@@ -21,7 +21,6 @@ export const MapTile = memo(function MapTile(address: TileAddress) {
       height={DRAWN_SIZE_PX}
       viewBox={`${left} ${top} ${drawnWidth} ${drawnWidth}`}
     >
-      <Rect x={left} y={top} width={drawnWidth} height={drawnWidth} fill={colors.sea} />
       <G fill="none" fillRule="evenodd" strokeLinejoin="round" strokeWidth={0.8 * unitsPerPx}>
         {tile.land && <Path d={tile.land} fill={colors.land} stroke={colors.coast} />}
         {tile.rivers && (

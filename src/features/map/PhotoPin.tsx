@@ -1,15 +1,15 @@
-import { View } from 'react-native';
-import { Icon } from '@/components/Icon';
-import { Text } from '@/components/Text';
+import { useRef } from 'react';
+import type { GestureResponderEvent } from 'react-native';
 import { Touchable } from '@/components/Touchable';
 import type { Pin } from '@/systems/map/createPinIndex';
-import { formatCount, formatNumber } from '@/utils/formatCount';
+import { formatCount } from '@/utils/formatCount';
 import { mergeClasses } from '@/utils/mergeClasses';
 import { describePost, getPostTitle } from '../common/describePost';
-import { SlideImage } from '../common/SlideImage';
 import { MapAnchor, type MapView } from './MapAnchor';
+import { PinCaption, PinPhoto } from './PinContent';
 
 const PIN_SIZE_PX = 48;
+const MAX_TAP_DISTANCE_PX = 12;
 
 function describePin({ cover, postCount, expansionZoom }: Pin): string {
   if (postCount === 1) return describePost(cover);
@@ -29,52 +29,33 @@ interface PhotoPinProps {
 
 export function PhotoPin({ view, pin, isSelected, hasCaption, onPress }: PhotoPinProps) {
   const { cover, postCount } = pin;
-  const [slide] = cover.slides;
+  const pressStartRef = useRef<{ pageX: number; pageY: number } | null>(null);
+
+  // The pin moves with the map, so a drag that starts on it also ends on it.
+  function finishPress(event: GestureResponderEvent) {
+    const start = pressStartRef.current;
+    pressStartRef.current = null;
+    const isDrag =
+      start !== null &&
+      Math.hypot(event.nativeEvent.pageX - start.pageX, event.nativeEvent.pageY - start.pageY) >
+        MAX_TAP_DISTANCE_PX;
+    if (!isDrag) onPress(pin);
+  }
+
   return (
     <MapAnchor view={view} x={pin.x} y={pin.y} offsetPx={PIN_SIZE_PX / 2}>
       <Touchable
         aria-label={describePin(pin)}
         className={mergeClasses('rounded-xl p-0.5', isSelected ? 'bg-accent' : 'bg-white')}
         style={{ width: PIN_SIZE_PX, height: PIN_SIZE_PX, boxShadow: '0 3px 10px rgba(0,0,0,0.4)' }}
-        onPress={() => onPress(pin)}
+        onPressIn={({ nativeEvent: { pageX, pageY } }) => {
+          pressStartRef.current = { pageX, pageY };
+        }}
+        onPress={finishPress}
       >
-        <View className="pointer-events-none flex-1 overflow-hidden rounded-tile bg-raised">
-          {slide && <SlideImage slide={slide} frameRatio={1} isCompact />}
-        </View>
-        {(postCount > 1 || cover.locked) && (
-          <View className="absolute -top-2 -right-2 h-5 min-w-5 items-center justify-center rounded-full bg-accent px-1">
-            {postCount > 1 ? (
-              <Text
-                tone="onAccent"
-                className="font-inter-semibold text-[11px] leading-[16px]"
-                maxFontSizeMultiplier={1.2}
-              >
-                {formatNumber(postCount)}
-              </Text>
-            ) : (
-              <Icon name="lock-closed" size={11} tone="onAccent" />
-            )}
-          </View>
-        )}
+        <PinPhoto cover={cover} postCount={postCount} />
       </Touchable>
-      {hasCaption && cover.placeLabel && (
-        <View
-          aria-hidden
-          className="pointer-events-none absolute -inset-x-8 items-center"
-          style={{ top: PIN_SIZE_PX + 3 }}
-        >
-          <View className="max-w-full rounded-full bg-black/70 px-1.5">
-            <Text
-              tone="onImage"
-              className="font-inter-medium text-[11px] leading-[17px]"
-              numberOfLines={1}
-              maxFontSizeMultiplier={1.2}
-            >
-              {cover.placeLabel}
-            </Text>
-          </View>
-        </View>
-      )}
+      {hasCaption && cover.placeLabel && <PinCaption label={cover.placeLabel} />}
     </MapAnchor>
   );
 }

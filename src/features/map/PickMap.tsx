@@ -16,7 +16,7 @@ import { useMapCamera } from './useMapCamera';
 
 const WORLD_CAMERA = { ...projectLocation({ lat: 20, lng: -15 }), zoom: 2 };
 /** Close enough to tell towns apart, and wide enough to show a coast or a border. */
-const PLACE_ZOOM = 8;
+const PLACE_ZOOM = 7;
 const MAX_CLUSTER_FIT_ZOOM = 10;
 const MIN_CAPTION_ZOOM = 6;
 /** Keeps pins clear of the title and the controls. */

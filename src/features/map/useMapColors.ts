@@ -4,7 +4,7 @@ const dark = {
   sea: '#0d141c',
   land: '#24282b',
   coast: '#4a5157',
-  river: '#1d2f40',
+  river: '#263f57',
   countryBorder: '#62686e',
   regionBorder: '#4b5055',
   label: '#9ba0a5',

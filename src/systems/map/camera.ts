@@ -5,9 +5,11 @@ import { type Bounds, getBoundsCenter, getWorldSizePx, TILE_SIZE_PX } from './pr
 
 export const MIN_ZOOM = 0;
 export const MAX_ZOOM = 11;
+const ZOOM_EPSILON = 1e-6;
 
-/** The distance that the camera moves before the content around it is listed again. */
+/** How far the camera moves or zooms before the content around it is listed again. */
 export const SNAP_DISTANCE_PX = 80;
+export const SNAP_ZOOM_STEP = 0.5;
 
 /** The world point at the center of the view, and the base-2 logarithm of the scale. */
 export interface Camera extends Point {
@@ -62,7 +64,7 @@ export function interpolateCamera({ from, to }: CameraTransition, progress: numb
   'worklet';
   const zoomDelta = to.zoom - from.zoom;
   const fraction =
-    Math.abs(zoomDelta) < 1e-6
+    Math.abs(zoomDelta) < ZOOM_EPSILON
       ? progress
       : (1 - 2 ** (-zoomDelta * progress)) / (1 - 2 ** -zoomDelta);
   return {
@@ -72,10 +74,10 @@ export function interpolateCamera({ from, to }: CameraTransition, progress: numb
   };
 }
 
-/** Rounds the center to `SNAP_DISTANCE_PX`, and the zoom down to a half level. */
+/** Rounds the center to `SNAP_DISTANCE_PX`, and the zoom down to `SNAP_ZOOM_STEP`. */
 export function snapCamera(camera: Camera): Camera {
   'worklet';
-  const zoom = Math.floor(camera.zoom * 2 + 1e-6) / 2;
+  const zoom = Math.floor(camera.zoom / SNAP_ZOOM_STEP + ZOOM_EPSILON) * SNAP_ZOOM_STEP;
   const step = SNAP_DISTANCE_PX / getWorldSizePx(zoom);
   return { x: Math.round(camera.x / step) * step, y: Math.round(camera.y / step) * step, zoom };
 }
