@@ -44,9 +44,12 @@ export async function createPreviewServices(
   applyNetworkSwitch(switches, backend, clients.firestore);
   const { files, mediaProcessor } = createPreviewMedia(phone);
   const fileUploader = createPreviewUploader(phone);
+  const backendServices = createBackendServices({ ...clients, files, fileUploader });
 
   return {
-    ...createBackendServices({ ...clients, files, fileUploader }),
+    ...backendServices,
+    // The Auth emulator does not implement Apple's token revocation.
+    authentication: { ...backendServices.authentication, revokeAppleAccess: async () => {} },
     backgroundWork: { setScheduled: async () => {}, setUploadProgress: async () => {} },
     // The store's purchases survive a reinstall.
     billing: createPreviewBilling(phone, await createIndexedDbStorage(`store-${phone.deviceHash}`)),
