@@ -50,7 +50,7 @@ export function SlideActions({
         icon={hasAlternatives ? 'swap-horizontal' : undefined}
         variant="secondary"
         size="small"
-        className={hasAlternatives ? BUTTON_CLASSES : 'grow-[8] px-0'}
+        className={hasAlternatives ? BUTTON_CLASSES : 'grow-[8] px-0 py-0'}
         style={hasAlternatives ? undefined : { flexBasis: NO_ALTERNATIVES_WIDTH * fontScale }}
         disabled={!hasAlternatives || isRefining}
         onPress={onSwap}

@@ -13,7 +13,7 @@ import type { Delivery, PostingRequest, PostingState } from './PostingState';
 const EXPORT_DIRECTORY = 'exports';
 const DELIVERY_STORAGE_NAME = 'unconfirmedDelivery';
 
-export interface Posting {
+interface Posting {
   state$: ObservablePrimitive<PostingState>;
   /** Exports a post and delivers its files. Failures are reported in `state$`. */
   start(request: PostingRequest): Promise<void>;

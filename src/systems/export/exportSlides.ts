@@ -10,12 +10,12 @@ export const MAX_VIDEO_DURATION_SEC = 60;
 const SLIDE_TIMEOUT_MS = { photo: 60_000, video: 300_000 };
 const FILE_EXTENSIONS = { photo: 'jpg', video: 'mp4' };
 
-export interface SlideSource {
+interface SlideSource {
   slide: Slide;
   localId: string;
 }
 
-export type ExportResult =
+type ExportResult =
   | { status: 'exported'; paths: string[] }
   | { status: 'failed'; slideId: string; reason: Exclude<MediaErrorReason, 'missing'> }
   | { status: 'aborted' };
