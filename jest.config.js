@@ -17,7 +17,6 @@ const ES_MODULE_PACKAGES = [
   'geokdbush',
   'tinyqueue',
   'geojson-vt',
-  'get-port',
   'birpc',
   'react-error-boundary',
 ];

@@ -4,7 +4,7 @@ import type { Coordinates } from '@domain/coordinates';
 import { type CaptureTime, getWallClock } from '@domain/localDate';
 import sharp from 'sharp';
 
-export interface PhotoTags extends CaptureTime {
+interface PhotoTags extends CaptureTime {
   location?: Coordinates | null;
 }
 

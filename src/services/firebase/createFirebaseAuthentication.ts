@@ -3,7 +3,6 @@ import {
   GoogleAuthProvider,
   OAuthProvider,
   onAuthStateChanged,
-  revokeAccessToken,
   signInWithCredential,
   signInWithCustomToken,
   signOut,
@@ -11,8 +10,7 @@ import {
 } from 'firebase/auth';
 import type { Authentication, Identity } from '../Authentication';
 import type { PlatformCredential } from '../PlatformSignIn';
-
-const APPLE_PROVIDER_ID = 'apple.com';
+import { APPLE_PROVIDER_ID, revokeAppleAuthorization } from './revokeAppleAuthorization';
 
 function toIdentity(user: User): Identity {
   return {
@@ -32,6 +30,11 @@ function toAuthCredential(credential: PlatformCredential) {
 }
 
 export function createFirebaseAuthentication(auth: Auth): Authentication {
+  async function getIdToken(options?: { forceRefresh: boolean }) {
+    if (!auth.currentUser) throw new Error('getIdToken requires a signed-in user');
+    return auth.currentUser.getIdToken(options?.forceRefresh);
+  }
+
   return {
     subscribe: (onChange) => onAuthStateChanged(auth, (user) => onChange(user && toIdentity(user))),
     async signInWithCustomToken(customToken) {
@@ -40,11 +43,9 @@ export function createFirebaseAuthentication(auth: Auth): Authentication {
     async signInWithCredential(credential) {
       await signInWithCredential(auth, toAuthCredential(credential));
     },
-    async getIdToken(options) {
-      if (!auth.currentUser) throw new Error('getIdToken requires a signed-in user');
-      return auth.currentUser.getIdToken(options?.forceRefresh);
-    },
-    revokeAppleAccess: (authorizationCode) => revokeAccessToken(auth, authorizationCode),
+    getIdToken,
+    revokeAppleAccess: async (authorizationCode) =>
+      revokeAppleAuthorization(auth.config, { idToken: await getIdToken(), authorizationCode }),
     signOut: () => signOut(auth),
   };
 }

@@ -11,11 +11,11 @@ import { logFailure } from '@/utils/logFailure';
 import { clearUserStorage } from '../storage/createUserStorage';
 import { createSession, type Session } from './createSession';
 
-export type SessionState =
+type SessionState =
   | { status: 'loading' | 'signed-out' | 'account-deleted' | 'failed' }
   | { status: 'signed-in'; session: Session };
 
-export interface SessionManager {
+interface SessionManager {
   state$: ObservablePrimitive<SessionState>;
   /** Stops every system and removes the user's cache and temporary files. */
   signOut(): Promise<void>;
