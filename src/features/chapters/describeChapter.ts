@@ -4,7 +4,7 @@ import { formatAssetCount, formatCount } from '@/utils/formatCount';
 import { formatDate } from '@/utils/formatDate';
 
 /** Returns `22–24 May`, `30 May – 2 June 2025` or `30 December 2024 – 2 January 2025`. */
-export function formatRange({ rangeStart, rangeEnd }: Chapter): string {
+function formatRange({ rangeStart, rangeEnd }: Chapter): string {
   const end = formatDate(rangeEnd);
   if (rangeStart === rangeEnd) return end;
   const isSameMonth = rangeStart.slice(0, 7) === rangeEnd.slice(0, 7);

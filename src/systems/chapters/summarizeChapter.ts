@@ -8,7 +8,7 @@ import type { RollDay } from './RollDay';
 /** `available`: nothing is curated yet. A `ready` chapter can still have chargeable assets. */
 type ChapterState = 'available' | 'queued' | 'curating' | 'ready' | 'failed';
 
-export interface ChapterSources {
+interface ChapterSources {
   days: RollDay[];
   jobs: Job[];
   posts: Post[];

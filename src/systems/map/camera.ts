@@ -16,7 +16,7 @@ export interface Camera extends Point {
   zoom: number;
 }
 
-export interface CameraTransition {
+interface CameraTransition {
   from: Camera;
   to: Camera;
 }
