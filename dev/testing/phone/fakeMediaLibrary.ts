@@ -2,7 +2,7 @@ import type * as MediaLibrary from 'expo-media-library';
 import type * as LegacyMediaLibrary from 'expo-media-library/legacy';
 import { Platform } from 'react-native';
 
-export interface FakeAsset extends LegacyMediaLibrary.AssetInfo {
+interface FakeAsset extends LegacyMediaLibrary.AssetInfo {
   albumTitle?: string;
   /** Present while the file is only in iCloud. */
   download?(): Promise<void>;
