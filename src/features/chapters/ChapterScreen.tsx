@@ -14,7 +14,7 @@ import { formatDate } from '@/utils/formatDate';
 import { CreditChip } from '../common/CreditChip';
 import { getPostStateLabel } from '../common/describePost';
 import { PostTile } from '../common/PostTile';
-import { useOpenPost } from '../map/useOpenPost';
+import { useOpenPost } from '../store/useOpenPost';
 import { ChapterCover } from './ChapterCover';
 import { ChapterStatus } from './ChapterStatus';
 import { describeContents } from './describeChapter';

@@ -1,15 +1,12 @@
-import type { Post } from '@domain/post';
 import { LegendList } from '@legendapp/list/react-native';
 import { useValue } from '@legendapp/state/react';
-import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { View } from 'react-native';
 import { Screen } from '@/components/Screen';
 import { SectionTitle } from '@/components/SectionTitle';
 import { formatDay } from '@/utils/formatDate';
 import { useSession } from '../common/SessionContext';
 import { useAction } from '../common/useAction';
-import { LockedStorySheet } from '../store/LockedStorySheet';
+import { useOpenPost } from '../store/useOpenPost';
 import { buildFeedRows, type FeedRow, isInFeed } from './buildFeedRows';
 import { CarouselCard } from './CarouselCard';
 import { FeedFooter } from './FeedFooter';
@@ -21,18 +18,12 @@ const MIN_ROW_HEIGHT = 50;
 
 export function FeedScreen() {
   const { curation, library, posts } = useSession();
-  const navigation = useNavigation();
   const refresh = useAction(library.rescan);
-  const [lockedStory, setLockedStory] = useState<Post | null>(null);
+  const { openPost, lockedStorySheet } = useOpenPost();
   const feedPosts = useValue(() => {
     const liveWindowStart = curation.liveWindowStart$.get();
     return posts.posts$.get().filter((post) => isInFeed(post, liveWindowStart));
   });
-
-  function openPost(post: Post) {
-    if (post.locked) setLockedStory(post);
-    else navigation.navigate('PostDetail', { postId: post.id });
-  }
 
   function renderRow({ item: row }: { item: FeedRow }) {
     switch (row.type) {
@@ -65,7 +56,7 @@ export function FeedScreen() {
         refreshing={refresh.isRunning}
         onRefresh={() => refresh.run()}
       />
-      <LockedStorySheet post={lockedStory} onClose={() => setLockedStory(null)} />
+      {lockedStorySheet}
     </Screen>
   );
 }

@@ -7,12 +7,12 @@ import { type LayoutChangeEvent, View } from 'react-native';
 import type { TabRoutes } from '@/navigation/routes';
 import { createPinIndex } from '@/systems/map/createPinIndex';
 import { useSession } from '../common/SessionContext';
+import { useOpenPost } from '../store/useOpenPost';
 import { MapHeader } from './MapHeader';
 import { NoPicksCard } from './NoPicksCard';
 import { PickMap } from './PickMap';
 import { PinPostsSheet } from './PinPostsSheet';
 import { useMapColors } from './useMapColors';
-import { useOpenPost } from './useOpenPost';
 
 /** Each change clusters all posts again, so a hidden map does not follow them. */
 function useFocusedPosts(): Post[] {

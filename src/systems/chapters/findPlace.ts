@@ -1,9 +1,9 @@
 import { type Coordinates, getDistanceKm } from '@domain/coordinates';
+import { findLandmark } from '@domain/findLandmark';
 import { maxBy } from 'es-toolkit';
 import { MAX_ZOOM } from '../map/camera';
 import { getWorldSizeKm, projectLocation } from '../map/projection';
 import { listTowns, type Town } from '../map/towns';
-import { LANDMARKS } from './landmarks';
 
 /** The first radius that holds a town is used. */
 const SEARCH_RADII_KM = [30, 120, 400];
@@ -41,9 +41,7 @@ function findTown(location: Coordinates): (Town & { distanceKm: number }) | unde
 /** Returns the place that a person would name for `location`, or null far from everything. */
 export function findPlace(location: Coordinates): Place | null {
   const town = findTown(location);
-  const [landmarkName] =
-    LANDMARKS.find(([, lat, lng, radiusKm]) => getDistanceKm(location, { lat, lng }) <= radiusKm) ??
-    [];
+  const landmarkName = findLandmark(location);
   const name = landmarkName ?? town?.name;
   if (!name) return null;
   const isInCity =

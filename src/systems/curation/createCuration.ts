@@ -3,7 +3,7 @@ import { isNearHome } from '@domain/findHome';
 import type { Chapter, Job } from '@domain/job';
 import { REGISTRATION_PAGE_SIZE } from '@domain/limits';
 import { getLiveWindowStart, type LocalDate } from '@domain/localDate';
-import { type Observable, observable } from '@legendapp/state';
+import { type Observable, ObservableHint, observable } from '@legendapp/state';
 import { chunk } from 'es-toolkit';
 import uuid from 'react-native-uuid';
 import { disposeOnAbort } from '@/utils/disposeOnAbort';
@@ -49,14 +49,17 @@ export function createCuration(
     scope.isForeground$.onChange(() => liveWindowStart$.set(getWindowStart()))
   );
 
+  // A skipped asset is not offered again.
+  const settledAssets$ = observable(() => {
+    const assets = collections.assets.documents$
+      .get()
+      .filter((asset) => !isChargeable(asset) || asset.uploadState === 'skipped');
+    return ObservableHint.opaque({ ids: new Set(assets.map(({ id }) => id)) });
+  });
+
   function getChargeableAssets(assets: LibraryAsset[]) {
-    const remoteAssets = new Map(
-      collections.assets.documents$.get().map((asset) => [asset.id, asset])
-    );
-    return assets.filter(({ id }) => {
-      const remoteAsset = remoteAssets.get(id);
-      return isChargeable(remoteAsset) && remoteAsset?.uploadState !== 'skipped';
-    });
+    const { ids } = settledAssets$.get();
+    return assets.filter(({ id }) => !ids.has(id));
   }
 
   async function start({ assets, chapter, maxCreditCost, isAutomatic = false }: CurationRequest) {

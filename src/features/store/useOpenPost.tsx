@@ -1,7 +1,7 @@
 import type { Post } from '@domain/post';
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
-import { LockedStorySheet } from '../store/LockedStorySheet';
+import { LockedStorySheet } from './LockedStorySheet';
 
 /** `openPost` opens Post Detail, or for a locked story `lockedStorySheet`, which must be rendered. */
 export function useOpenPost() {

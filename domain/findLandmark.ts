@@ -1,8 +1,10 @@
+import { type Coordinates, getDistanceKm } from './coordinates';
+
 /**
  * Much-visited areas that people name instead of a town, and that no list of towns contains.
  * Each is an approximate circle.
  */
-export const LANDMARKS: [name: string, lat: number, lng: number, radiusKm: number][] = [
+const LANDMARKS: [name: string, lat: number, lng: number, radiusKm: number][] = [
   ['Acadia', 44.34, -68.26, 14],
   ['Amalfi Coast', 40.63, 14.57, 11],
   ['Bali', -8.45, 115.15, 60],
@@ -46,3 +48,10 @@ export const LANDMARKS: [name: string, lat: number, lng: number, radiusKm: numbe
   ['Yosemite', 37.82, -119.55, 36],
   ['Zion', 37.27, -113.03, 17],
 ];
+
+/** Returns the name of the landmark that contains `location`. */
+export function findLandmark(location: Coordinates): string | undefined {
+  return LANDMARKS.find(
+    ([, lat, lng, radiusKm]) => getDistanceKm(location, { lat, lng }) <= radiusKm
+  )?.[0];
+}
