@@ -10,7 +10,7 @@ import { SignedInRoot } from './SignedInRoot';
 /** Chooses between Welcome and the signed-in app. */
 export function SessionGate() {
   const manager = getSessionManager(useServices());
-  const state = useValue(manager.state$);
+  const state = useValue(manager.getState);
   switch (state.status) {
     case 'loading':
       return null;

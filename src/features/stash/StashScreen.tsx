@@ -1,9 +1,7 @@
-import type { Post } from '@domain/post';
 import { LegendList } from '@legendapp/list/react-native';
 import { useValue } from '@legendapp/state/react';
-import { useNavigation } from '@react-navigation/native';
 import { orderBy } from 'es-toolkit';
-import { useCallback, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { LargeHeader } from '@/components/LargeHeader';
 import { Screen } from '@/components/Screen';
@@ -11,7 +9,7 @@ import { formatNumber } from '@/utils/formatCount';
 import { CreditChip } from '../common/CreditChip';
 import { useSession } from '../common/SessionContext';
 import { useAction } from '../common/useAction';
-import { LockedStorySheet } from '../store/LockedStorySheet';
+import { useOpenPost } from '../store/useOpenPost';
 import { EmptyList } from './EmptyList';
 import { isInStash } from './isInStash';
 import { SegmentedControl } from './SegmentedControl';
@@ -30,11 +28,10 @@ const GRID_PADDING = 10;
 
 export function StashScreen() {
   const { curation, library, posts } = useSession();
-  const navigation = useNavigation();
   const refresh = useAction(library.rescan);
   const { width } = useWindowDimensions();
   const [listName, setListName] = useState<keyof typeof LISTS>('stash');
-  const [lockedPostId, setLockedPostId] = useState<string | null>(null);
+  const { openPost, lockedStorySheet } = useOpenPost();
   const allPosts = useValue(posts.posts$);
   const liveWindowStart = useValue(curation.liveWindowStart$);
   const postsByList = useMemo(() => {
@@ -44,14 +41,6 @@ export function StashScreen() {
       archive: orderBy(postedPosts, ['postedAt'], ['desc']),
     };
   }, [allPosts, liveWindowStart]);
-
-  const openPost = useCallback(
-    (post: Post) => {
-      if (post.locked) setLockedPostId(post.id);
-      else navigation.navigate('PostDetail', { postId: post.id });
-    },
-    [navigation]
-  );
 
   const list = LISTS[listName];
   return (
@@ -86,10 +75,7 @@ export function StashScreen() {
         refreshing={refresh.isRunning}
         onRefresh={() => refresh.run()}
       />
-      <LockedStorySheet
-        post={allPosts.find(({ id }) => id === lockedPostId) ?? null}
-        onClose={() => setLockedPostId(null)}
-      />
+      {lockedStorySheet}
     </Screen>
   );
 }

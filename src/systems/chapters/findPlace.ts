@@ -1,4 +1,4 @@
-import { type Coordinates, getDistanceKm } from '@domain/coordinates';
+import type { Coordinates } from '@domain/coordinates';
 import { findLandmark } from '@domain/findLandmark';
 import { maxBy } from 'es-toolkit';
 import { MAX_ZOOM } from '../map/camera';

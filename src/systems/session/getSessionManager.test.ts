@@ -12,7 +12,7 @@ setMaxListeners(0);
 async function signIn(options = {}) {
   const fakes = createFakeServices({ documents: { posts: [buildPost()] }, ...options });
   const manager = getSessionManager(fakes.services);
-  await when(() => manager.state$.get().status === 'signed-in');
+  await when(() => manager.getState().status === 'signed-in');
   return { ...fakes, manager };
 }
 
@@ -34,7 +34,7 @@ test('a deletion on another phone signs this one out and says so', async () => {
   const { manager, server, identity$ } = await signIn();
   server.update({ user: buildUser({ deletedAt: Date.now() }) });
   await when(() => identity$.get() === null);
-  expect(manager.state$.get().status).toBe('account-deleted');
+  expect(manager.getState().status).toBe('account-deleted');
 });
 
 test('the background task uploads what a job is waiting for', async () => {

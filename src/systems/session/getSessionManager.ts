@@ -1,9 +1,4 @@
-import {
-  ObservableHint,
-  type ObservablePrimitive,
-  observablePrimitive,
-  when,
-} from '@legendapp/state';
+import { observable, when } from '@legendapp/state';
 import { memoize } from 'es-toolkit';
 import type { Identity } from '@/services/Authentication';
 import type { Services } from '@/services/Services';
@@ -16,7 +11,8 @@ type SessionState =
   | { status: 'signed-in'; session: Session };
 
 interface SessionManager {
-  state$: ObservablePrimitive<SessionState>;
+  /** Reactive. */
+  getState(): SessionState;
   /** Stops every system and removes the user's cache and temporary files. */
   signOut(): Promise<void>;
   /** Leaves the `failed` or `account-deleted` state. */
@@ -25,10 +21,21 @@ interface SessionManager {
 
 function createSessionManager(services: Services): SessionManager {
   const { authentication, backgroundWork, files, storage } = services;
-  const state$ = observablePrimitive<SessionState>({ status: 'loading' });
-  const setState = (state: SessionState) => state$.set(ObservableHint.opaque(state));
+  // Kept outside an observable, which would unwrap the observables that a session holds.
+  let state: SessionState = { status: 'loading' };
+  const revision$ = observable(0);
   let identity: Identity | null = null;
   let controller = new AbortController();
+
+  function getState() {
+    revision$.get();
+    return state;
+  }
+
+  function setState(nextState: SessionState) {
+    state = nextState;
+    revision$.set((revision) => revision + 1);
+  }
 
   async function signOut() {
     const userId = identity?.userId;
@@ -64,10 +71,10 @@ function createSessionManager(services: Services): SessionManager {
   authentication.subscribe((nextIdentity) => {
     identity = nextIdentity;
     // The confirmation of a deletion stays on screen after its sign-out.
-    if (identity || state$.peek().status !== 'account-deleted') restart();
+    if (identity || state.status !== 'account-deleted') restart();
   });
 
-  return { state$, signOut, restart };
+  return { getState, signOut, restart };
 }
 
 /** The screens and the background task share one manager, so that only one upload queue runs. */

@@ -8,9 +8,9 @@ const SERVER_TIMEOUT_MS = 20_000;
 
 /** The body of the system's background task: finds new assets, uploads, and waits for picks. */
 export async function runBackgroundSync(services: Services): Promise<void> {
-  const { state$ } = getSessionManager(services);
-  await when(() => state$.get().status !== 'loading');
-  const state = state$.peek();
+  const { getState } = getSessionManager(services);
+  await when(() => getState().status !== 'loading');
+  const state = getState();
   if (state.status !== 'signed-in') return;
 
   const { collections, curation, library, uploads } = state.session;
