@@ -72,15 +72,13 @@ describe('sign-in', () => {
   });
 
   test('Apple receives the digest of the nonce that Firebase receives', async () => {
-    jest
-      .mocked(signInAsync)
-      .mockImplementation(
-        async (options) =>
-          ({
-            identityToken: options?.nonce,
-            authorizationCode: 'code',
-          }) as AppleAuthenticationCredential
-      );
+    jest.mocked(signInAsync).mockImplementation(
+      async (options) =>
+        ({
+          identityToken: options?.nonce,
+          authorizationCode: 'code',
+        }) as AppleAuthenticationCredential
+    );
     expect(await signIn.requestCredential('apple')).toEqual({
       provider: 'apple',
       idToken: SHA256_OF_ABC,

@@ -43,7 +43,8 @@ export async function loadAlbumOrigins(page: Asset[]): Promise<Map<string, ItemO
     if (!origin) continue;
     const { assets } = await getAssetsAsync({
       album: album.id,
-      first: album.assetCount,
+      // `assetCount` is an estimate.
+      first: album.assetCount + page.length,
       mediaType: ['photo', 'video'],
       // Both bounds are exclusive. An asset without a date has a null time.
       createdAfter: oldestTime ? oldestTime - 1000 : undefined,

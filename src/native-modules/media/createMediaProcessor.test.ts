@@ -6,6 +6,7 @@ import { testOnIos } from '@dev/testing/phone/platformTests';
 import { setAppState } from '@dev/testing/phone/setAppState';
 import { EXPORT_SIZES } from '@domain/crop';
 import { delay } from 'es-toolkit';
+import { AppState } from 'react-native';
 import { createFileStore } from '../files/createFileStore';
 import { getFileUri } from '../files/paths';
 import { createMediaProcessor } from './createMediaProcessor';
@@ -170,12 +171,27 @@ describe('videos', () => {
     expect([runningIds.size, disk.files.size]).toEqual([0, 0]);
   });
 
+  testOnIos('an export that fails in the background is not final', async () => {
+    setAppState('background');
+    const processor = createProcessor({
+      async exportVideo({ outputUri }) {
+        if (AppState.currentState === 'background') throw new Error('Cannot decode');
+        writeJson(outputUri, { isComplete: true });
+      },
+    });
+    const transcoding = processor.transcodeVideo(createRequest(addVideo()));
+    await delay(0);
+    setAppState('active');
+    await transcoding;
+    expect(readOutput()).toEqual({ isComplete: true });
+  });
+
   testOnIos('an interrupted export starts again when the app is active', async () => {
     let attemptCount = 0;
     const processor = createProcessor({
       async exportVideo({ outputUri }) {
         if (++attemptCount > 1) return writeJson(outputUri, { attemptCount });
-        setAppState('background');
+        setAppState('inactive');
         throw Object.assign(new Error('Interrupted'), { code: 'ERR_EXPORT_INTERRUPTED' });
       },
     });

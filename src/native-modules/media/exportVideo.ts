@@ -1,5 +1,5 @@
 import { randomUUID } from 'expo-crypto';
-import { AppState } from 'react-native';
+import { AppState, Platform } from 'react-native';
 import type { FileStore } from '@/services/FileStore';
 import { logFailure } from '@/utils/logFailure';
 import { getFileUri } from '../files/paths';
@@ -14,6 +14,12 @@ interface VideoExport extends Pick<ExportRequest, 'crop' | 'size' | 'maxDuration
 }
 
 const MAX_INTERRUPTION_COUNT = 5;
+
+/** An export that starts in the background on iOS can fail with any codec error. */
+function isInterruption(error: unknown): boolean {
+  const isInIosBackground = Platform.OS === 'ios' && AppState.currentState === 'background';
+  return isInIosBackground || hasErrorCode(error, 'ERR_EXPORT_INTERRUPTED');
+}
 
 function waitUntilActive(): Promise<void> {
   if (AppState.currentState === 'active') return Promise.resolve();
@@ -48,8 +54,7 @@ export async function exportVideo(
     try {
       return await runExport(encoder, videoExport);
     } catch (error) {
-      const isInterrupted = hasErrorCode(error, 'ERR_EXPORT_INTERRUPTED');
-      if (!isInterrupted || interruptionCount === MAX_INTERRUPTION_COUNT) throw error;
+      if (!isInterruption(error) || interruptionCount === MAX_INTERRUPTION_COUNT) throw error;
     }
     await files.remove(videoExport.outputPath);
     await rejectOnAbort(waitUntilActive(), videoExport.signal);
