@@ -1,10 +1,9 @@
 import { createHash, randomUUID } from 'node:crypto';
-import { stat } from 'node:fs/promises';
+import { rename, stat } from 'node:fs/promises';
 import path from 'node:path';
 import PQueue from 'p-queue';
 import { MediaError } from '@/services/MediaProcessor';
 import type { DirectoryCameraRoll } from './createDirectoryCameraRoll';
-import { createNodeFileStore } from './createNodeFileStore';
 import { createNodeMediaProcessor } from './createNodeMediaProcessor';
 import { ignoreMissing } from './fileSystem';
 import { getMediaKind } from './findMediaFiles';
@@ -26,7 +25,6 @@ type RenderFile = (request: {
 /** Makes files that a browser can show. Methods return absolute paths or throw `MediaError`. */
 export function createDisplayCache({ cameraRoll, cacheDirectory }: Options) {
   const processor = createNodeMediaProcessor({ cameraRoll, rootDirectory: cacheDirectory });
-  const files = createNodeFileStore(cacheDirectory);
   const queue = new PQueue({ concurrency: RENDER_CONCURRENCY });
 
   async function getCachedFile(localId: string, extension: string, render: RenderFile) {
@@ -34,8 +32,8 @@ export function createDisplayCache({ cameraRoll, cacheDirectory }: Options) {
     const stats = await ignoreMissing(stat(file));
     if (!stats) throw new MediaError('missing', `No asset has localId "${localId}"`);
     const key = createHash('sha256').update(`${file}:${stats.mtimeMs}`).digest('hex');
-    const cachePath = `${key}.${extension}`;
-    const isCached = async () => (await files.getSize(cachePath)) !== null;
+    const cacheFile = path.resolve(cacheDirectory, `${key}.${extension}`);
+    const isCached = async () => Boolean(await ignoreMissing(stat(cacheFile)));
 
     if (!(await isCached())) {
       await queue.add(async () => {
@@ -43,10 +41,10 @@ export function createDisplayCache({ cameraRoll, cacheDirectory }: Options) {
         // A concurrent request must never see a partial file.
         const outputPath = `${randomUUID()}.partial`;
         await render({ localId, outputPath, signal: new AbortController().signal });
-        await files.move(outputPath, cachePath);
+        await rename(path.resolve(cacheDirectory, outputPath), cacheFile);
       });
     }
-    return path.resolve(cacheDirectory, cachePath);
+    return cacheFile;
   }
 
   return {

@@ -5,12 +5,11 @@ import { setUpTemporaryDirectory } from './setUpTemporaryDirectory';
 const SHA_256_OF_ABC = 'ba7816bf8f01cfea414140de5dae2223b00361a396177a9cb410ff61f20015ad';
 const getPath = setUpTemporaryDirectory();
 
-test('a copied and moved range keeps exactly its bytes', async () => {
+test('a copied range keeps exactly its bytes', async () => {
   const files = createNodeFileStore(getPath());
   await writeFile(getPath('source'), '12abc34');
 
-  await files.copyRange({ sourcePath: 'source', outputPath: 'a/chunk', offset: 2, length: 3 });
-  await files.move('a/chunk', 'b/chunk');
+  await files.copyRange({ sourcePath: 'source', outputPath: 'b/chunk', offset: 2, length: 3 });
 
   expect(await files.list('b')).toEqual(['chunk']);
   expect(await files.getSize('b/chunk')).toBe(3);

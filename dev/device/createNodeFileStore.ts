@@ -1,7 +1,6 @@
 import { createHash } from 'node:crypto';
 import { createReadStream, createWriteStream } from 'node:fs';
-import { mkdir, readdir, rename, rm, stat, statfs } from 'node:fs/promises';
-import { dirname } from 'node:path';
+import { mkdir, readdir, rm, stat, statfs } from 'node:fs/promises';
 import { pipeline } from 'node:stream/promises';
 import type { FileStore } from '@/services/FileStore';
 import { ignoreMissing, writeOutputFile } from './fileSystem';
@@ -34,12 +33,6 @@ export function createNodeFileStore(rootDirectory: string): FileStore {
           createWriteStream(outputFile)
         )
       );
-    },
-
-    async move(sourcePath, outputPath) {
-      const outputFile = resolvePath(outputPath);
-      await mkdir(dirname(outputFile), { recursive: true });
-      await rename(resolvePath(sourcePath), outputFile);
     },
 
     async remove(path) {

@@ -22,10 +22,6 @@ export function createMemoryMedia(): { files: FileStore; mediaProcessor: MediaPr
     getSize: async (path) => sizesByPath.get(path) ?? null,
     computeHash: async (path) => createHash('sha256').update(path).digest('hex'),
     copyRange: async ({ outputPath, length }) => void sizesByPath.set(outputPath, length),
-    async move(sourcePath, outputPath) {
-      sizesByPath.set(outputPath, sizesByPath.get(sourcePath) ?? 0);
-      sizesByPath.delete(sourcePath);
-    },
     async remove(path) {
       for (const match of [path, ...findPaths(getPrefix(path))]) sizesByPath.delete(match);
     },

@@ -13,7 +13,6 @@ export interface FileStore {
     offset: number;
     length: number;
   }): Promise<void>;
-  move(sourcePath: string, outputPath: string): Promise<void>;
   /** Removes a file or a directory tree. A missing path is a success. */
   remove(path: string): Promise<void>;
   getFreeBytes(): Promise<number>;

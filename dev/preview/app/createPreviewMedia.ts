@@ -46,7 +46,6 @@ export function createPreviewMedia({ switches, hardware }: PreviewPhone) {
     list: rpc.list,
     getSize: rpc.getSize,
     computeHash: rpc.computeHash,
-    move: rpc.move,
     remove: rpc.remove,
     async copyRange(range) {
       assertStorageAvailable();

@@ -42,7 +42,7 @@ export function writeFakeFile(uri: string, bytes: Uint8Array): void {
   disk.files.set(path, bytes);
 }
 
-/** Like the library, it rejects for a missing path, and like iOS it does not move onto a file. */
+/** Like the library, it rejects for a missing path. */
 export const reactNativeFsMock = {
   CachesDirectoryPath: '/cache',
   DocumentDirectoryPath: '/My Documents',
@@ -55,11 +55,6 @@ export const reactNativeFsMock = {
   }),
   hash: async (path, algorithm) => createHash(algorithm).update(readFakeFile(path)).digest('hex'),
   mkdir: async (path) => void disk.directories.add(path),
-  async moveFile(sourcePath, outputPath) {
-    if (disk.files.has(outputPath)) throw new Error(`EEXIST: ${outputPath}`);
-    writeFakeFile(outputPath, readFakeFile(sourcePath));
-    disk.files.delete(sourcePath);
-  },
   async readdir(directory) {
     requireEntry(directory);
     const names = listTree(directory).map((path) => path.slice(directory.length).split('/')[1]);

@@ -52,7 +52,6 @@ export function createSimulatedMedia() {
     getFreeBytes: async () =>
       state.capacityBytes - sum([...state.files.values()].map(({ size }) => size)),
     copyRange: rejectCall,
-    move: rejectCall,
   };
   const mediaProcessor: MediaProcessor = {
     resizePhoto: writeImage,

@@ -1,4 +1,4 @@
-import { exists, hash, moveFile, readdir, stat, unlink } from '@dr.pogodin/react-native-fs';
+import { exists, hash, readdir, stat, unlink } from '@dr.pogodin/react-native-fs';
 import { File, FileMode } from 'expo-file-system';
 import type { FileStore } from '@/services/FileStore';
 import {
@@ -36,8 +36,6 @@ function readRange(path: string, offset: number, length: number): Uint8Array {
 }
 
 export function createFileStore(): FileStore {
-  const remove = (path: string) => runUnlessMissing(getAbsolutePath(path), unlink, undefined);
-
   return {
     async list(directoryPath) {
       const directories = directoryPath ? [getAbsolutePath(directoryPath)] : ROOT_DIRECTORIES;
@@ -63,14 +61,7 @@ export function createFileStore(): FileStore {
       }
     },
 
-    async move(sourcePath, outputPath) {
-      await createParentDirectory(outputPath);
-      // iOS does not replace an existing file.
-      await remove(outputPath);
-      await moveFile(getAbsolutePath(sourcePath), getAbsolutePath(outputPath));
-    },
-
-    remove,
+    remove: (path) => runUnlessMissing(getAbsolutePath(path), unlink, undefined),
     getFreeBytes,
   };
 }

@@ -63,13 +63,6 @@ describe('the file store', () => {
     await expect(files.copyRange(range)).rejects.toMatchObject({ reason: 'storage-full' });
   });
 
-  test('a move replaces the output', async () => {
-    await writeText('uploads/a', 'new');
-    await writeText('uploads/b', 'old');
-    await files.move('uploads/a', 'uploads/b');
-    expect(readText('uploads/b')).toBe('new');
-  });
-
   test('the hash is SHA-256', async () => {
     await writeText('uploads/a', 'abc');
     expect(await files.computeHash('uploads/a')).toMatch(/^ba7816bf8f01cfea/);
