@@ -1,4 +1,5 @@
 import { View, type ViewProps } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { mergeClasses } from '@/utils/mergeClasses';
 
 /** A placeholder in the shape of content that is loading. Give it a size. */
@@ -6,7 +7,11 @@ export function Skeleton({ className, ...props }: ViewProps) {
   return (
     <View
       aria-hidden
-      className={mergeClasses('rounded-tile bg-control motion-safe:animate-pulse', className)}
+      className={mergeClasses(
+        'rounded-tile bg-control',
+        !useReducedMotion() && 'animate-pulse',
+        className
+      )}
       {...props}
     />
   );
