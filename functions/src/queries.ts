@@ -1,12 +1,16 @@
 import type {
   CollectionReference,
   DocumentData,
+  DocumentReference,
   Query,
-  QueryDocumentSnapshot,
   Transaction,
 } from 'firebase-admin/firestore';
 
-const BATCH_SIZE = 400;
+const UPDATE_BATCH_SIZE = 400;
+/** A transaction's 10 MiB includes the documents that it deletes; a registration page has 150 KB. */
+const DELETE_BATCH_SIZE = 50;
+
+type BatchGuard = (transaction: Transaction) => Promise<boolean>;
 
 /** Returns the data of every document that `query` matches. */
 export async function readAll<Data>(query: Query<Data>, transaction?: Transaction) {
@@ -37,29 +41,39 @@ export async function readByIds<Data extends DocumentData>(
   return new Map(snapshots.filter(({ exists }) => exists).map((s) => [s.id, s.data() as Data]));
 }
 
-/**
- * Calls `write` for each match of `query`, in transactions of bounded size, until none is left.
- * `write` must remove the document from the result. Each transaction first runs `shouldContinue`.
- */
-export async function writeInBatches(
+/** Applies `fields`, which must remove a document from the result, to each match of `query`. */
+export function updateInBatches(query: Query, fields: DocumentData, shouldContinue?: BatchGuard) {
+  return writeInBatches(
+    query,
+    UPDATE_BATCH_SIZE,
+    (transaction, reference) => transaction.update(reference, fields),
+    shouldContinue
+  );
+}
+
+export function deleteInBatches(query: Query, shouldContinue?: BatchGuard) {
+  return writeInBatches(
+    query,
+    DELETE_BATCH_SIZE,
+    (transaction, reference) => transaction.delete(reference),
+    shouldContinue
+  );
+}
+
+/** Runs transactions until `query` has no match left. Each one first runs `shouldContinue`. */
+async function writeInBatches(
   query: Query,
-  write: (transaction: Transaction, document: QueryDocumentSnapshot) => void,
-  shouldContinue: (transaction: Transaction) => Promise<boolean> = async () => true
+  batchSize: number,
+  write: (transaction: Transaction, reference: DocumentReference) => void,
+  shouldContinue: BatchGuard = async () => true
 ): Promise<void> {
   let writeCount: number;
   do {
     writeCount = await query.firestore.runTransaction(async (transaction) => {
       if (!(await shouldContinue(transaction))) return 0;
-      const batch = await transaction.get(query.select().limit(BATCH_SIZE));
-      for (const document of batch.docs) write(transaction, document);
+      const batch = await transaction.get(query.select().limit(batchSize));
+      for (const { ref } of batch.docs) write(transaction, ref);
       return batch.size;
     });
-  } while (writeCount === BATCH_SIZE);
-}
-
-export function deleteInBatches(
-  query: Query,
-  shouldContinue?: (transaction: Transaction) => Promise<boolean>
-): Promise<void> {
-  return writeInBatches(query, (transaction, { ref }) => transaction.delete(ref), shouldContinue);
+  } while (writeCount === batchSize);
 }

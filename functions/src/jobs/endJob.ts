@@ -1,6 +1,6 @@
 import { isJobOpen } from '@domain/job';
 import type { Transaction } from 'firebase-admin/firestore';
-import { deleteInBatches, readAll, readByIds, readFields, writeInBatches } from '../queries';
+import { deleteInBatches, readAll, readByIds, readFields, updateInBatches } from '../queries';
 import { getUserReferences } from '../references';
 import type { ServerContext } from '../ServerContext';
 import { type FinalJobState, OPEN_JOB_STATES, type StoredJob } from './documents';
@@ -30,9 +30,11 @@ export async function endJob(
   if (hasFailed) {
     await deleteInBatches(posts.where('jobId', '==', jobId).where('isTouched', '==', false));
   }
-  await writeInBatches(assets.where('jobId', '==', jobId), (transaction, { ref }) =>
-    transaction.update(ref, { ...reversal, jobId: null, updatedAt })
-  );
+  await updateInBatches(assets.where('jobId', '==', jobId), {
+    ...reversal,
+    jobId: null,
+    updatedAt,
+  });
   await enqueueAffectedDays(context, userId, job);
   await jobs.doc(jobId).update({ state: job.finalState, updatedAt });
 }

@@ -1,7 +1,7 @@
 import type { Post } from '@domain/post';
 import { isSubscribed } from '@domain/user';
 import { FieldValue } from 'firebase-admin/firestore';
-import { writeInBatches } from '../queries';
+import { updateInBatches } from '../queries';
 import { getUserReferences } from '../references';
 import type { ServerContext } from '../ServerContext';
 
@@ -17,10 +17,9 @@ export async function syncStoryLocks(context: ServerContext, userId: string): Pr
 
   // Each batch reads the entitlement, so concurrent calls converge on the latest one.
   for (const locked of [false, true]) {
-    await writeInBatches(
+    await updateInBatches(
       readyStories.where('locked', '==', !locked),
-      (transaction, { ref }) =>
-        transaction.update(ref, { locked, revision: FieldValue.increment(1) }),
+      { locked, revision: FieldValue.increment(1) },
       async (transaction) => {
         const user = (await transaction.get(references.user)).data();
         return user !== undefined && isSubscribed(user.entitlement, context.getNow()) !== locked;
