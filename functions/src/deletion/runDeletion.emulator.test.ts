@@ -16,6 +16,7 @@ import { dispatchUserMethod } from '../api/dispatchMethod';
 import { openAccount } from '../auth/openAccount';
 import { redeemReceipt } from '../billing/redeemReceipt';
 import { runMaintenance } from '../maintenance/runMaintenance';
+import { setUploadState } from '../media/setUploadState';
 import { storeImage } from '../media/storeImage';
 import { changePost } from '../posts/changePost';
 import { saveRule } from '../rules/saveRule';
@@ -141,6 +142,19 @@ test('acceptance check 12: deleting media empties the lists and refunds the runn
     user: { creditBalance: 800, isDeletingMedia: false, isAutoCurationPaused: true },
   });
 }, 90_000);
+
+test('a job that is open only for a failed upload refunds only that upload', async () => {
+  const user = await context.createUser({ creditBalance: 4 });
+  const [failedPhoto, ...uploadedPhotos] = buildPhotos(4);
+  await startJob(user, [failedPhoto, ...uploadedPhotos]);
+  await uploadPhotos(user, uploadedPhotos);
+  await setUploadState(user, { assetId: failedPhoto.id, uploadState: 'failed' });
+  await context.drainTasks();
+
+  await deleteMedia(user);
+  await context.drainTasks();
+  expect((await readUserState(user)).ledger).toEqual(['grant 4', 'live -4', 'refund 1']);
+});
 
 test('a token issued earlier can neither write nor recreate the account', async () => {
   const user = await context.createUser({ creditBalance: 5 });

@@ -25,8 +25,10 @@ export function settleJob(
     if (job.finalState) return job;
     if (!(await canSettle(transaction))) return null;
 
-    const losesPosts = finalState === 'failed' || user.isDeletingMedia;
-    const netCost = losesPosts ? 0 : await countBilledAssets(context, userId, job, transaction);
+    // A job without pending dates has delivered its posts, and is open only for failed uploads.
+    const isInterrupted = user.isDeletingMedia && job.pendingDates.length > 0;
+    const isFullRefund = finalState === 'failed' || isInterrupted;
+    const netCost = isFullRefund ? 0 : await countBilledAssets(context, userId, job, transaction);
     const refundedCredits = Math.max(0, job.creditCost - netCost);
     writeCreditEntry(context, transaction, user, {
       id: `job-refund-${jobId}`,
