@@ -6,6 +6,7 @@ import { readActiveUser } from '../api/readActiveUser';
 import { writeCreditEntry } from '../credits/writeCreditEntry';
 import { syncStoryLocks } from '../posts/syncStoryLocks';
 import { getUserReferences } from '../references';
+import { recurateLiveDays } from '../rules/recurateLiveDays';
 import type { ServerContext } from '../ServerContext';
 import { computeEntitlement } from './computeEntitlement';
 import { mergePurchaseStatus } from './mergePurchaseStatus';
@@ -102,5 +103,8 @@ export async function recordPurchase(
     return owner?.id;
   });
 
-  if (ownerId && productId === SUBSCRIPTION_PRODUCT_ID) await syncStoryLocks(context, ownerId);
+  if (!ownerId || productId !== SUBSCRIPTION_PRODUCT_ID) return;
+  await syncStoryLocks(context, ownerId);
+  // Days that were curated while the subscription had lapsed ignored the user's rules.
+  await recurateLiveDays(context, ownerId);
 }

@@ -1,5 +1,4 @@
 import type { ApiInput } from '@domain/api';
-import { isSubscribed } from '@domain/user';
 import { readActiveUser } from '../api/readActiveUser';
 import { getUserReferences } from '../references';
 import type { UserContext } from '../ServerContext';
@@ -9,6 +8,6 @@ import { recurateLiveDays } from './recurateLiveDays';
 export async function deleteRule(context: UserContext, { id }: ApiInput<'deleteRule'>) {
   const user = await readActiveUser(context, context.userId);
   await getUserReferences(context.db, user.id).rules.doc(id).delete();
-  if (isSubscribed(user.entitlement, context.getNow())) await recurateLiveDays(context);
+  await recurateLiveDays(context, user.id);
   return null;
 }

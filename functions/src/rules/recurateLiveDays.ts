@@ -1,17 +1,20 @@
+import { isSubscribed } from '@domain/user';
 import { isEqual } from 'es-toolkit';
 import { readActiveUser } from '../api/readActiveUser';
 import { getEarliestLiveDate } from '../jobs/getEarliestLiveDate';
 import { readAll } from '../queries';
 import { getUserReferences } from '../references';
-import type { UserContext } from '../ServerContext';
+import type { ServerContext } from '../ServerContext';
 import { readAppliedRules } from './readAppliedRules';
 
-/** Enqueues each day of the live window that was, or is being, planned under other rules. */
-export async function recurateLiveDays(context: UserContext): Promise<void> {
-  const { userId } = context;
+/** Enqueues each of a subscriber's live days that was, or is being, planned under other rules. */
+export async function recurateLiveDays(context: ServerContext, userId: string): Promise<void> {
+  const user = await readActiveUser(context, userId);
+  if (!isSubscribed(user.entitlement, context.getNow())) return;
+
   const { days } = getUserReferences(context.db, userId);
   const [rules, liveDays] = await Promise.all([
-    readActiveUser(context, userId).then((user) => readAppliedRules(context, user)),
+    readAppliedRules(context, user),
     readAll(days.where('date', '>=', getEarliestLiveDate(context.getNow()))),
   ]);
   await Promise.all(

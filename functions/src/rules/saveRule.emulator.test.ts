@@ -1,3 +1,4 @@
+import { createFakeReceipt } from '@dev/fakeReceipt';
 import { createTestContext } from '@dev/testing/createTestContext';
 import {
   buildPhotos,
@@ -9,7 +10,9 @@ import {
   uploadPhotos,
 } from '@dev/testing/jobScenario';
 import { MAX_RULE_COUNT } from '@domain/limits';
+import { SUBSCRIPTION_PRODUCT_ID } from '@domain/products';
 import { range } from 'es-toolkit';
+import { redeemReceipt } from '../billing/redeemReceipt';
 import { changePost } from '../posts/changePost';
 import { readAll } from '../queries';
 import { getUserReferences } from '../references';
@@ -82,6 +85,17 @@ test('after expiry a rule is kept, not applied and not editable', async () => {
     reason: 'subscription-required',
   });
   expect(await readAll(getReferences().rules)).toMatchObject([RULE]);
+});
+
+test('subscribing again applies a kept rule to the live posts made meanwhile', async () => {
+  await saveRule(user, RULE);
+  await endSubscription();
+  await curateDayWithReceipt();
+  await redeemReceipt(
+    user,
+    createFakeReceipt({ productId: SUBSCRIPTION_PRODUCT_ID, purchaseId: user.userId })
+  );
+  expect(await isReceiptOffered()).toBe(false);
 });
 
 test('an edit keeps the creation time and reassesses whether AI is needed', async () => {

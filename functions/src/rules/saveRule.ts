@@ -36,6 +36,6 @@ export async function saveRule(context: UserContext, input: ApiInput<'saveRule'>
       createdAt: stored?.createdAt ?? context.getNow(),
     });
   });
-  await recurateLiveDays(context);
+  await recurateLiveDays(context, userId);
   return null;
 }
