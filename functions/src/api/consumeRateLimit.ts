@@ -1,6 +1,6 @@
-import { createHmac } from 'node:crypto';
 import { ApiError } from '@domain/apiError';
 import type { CollectionReference } from 'firebase-admin/firestore';
+import { computeKeyedHash } from '../computeKeyedHash';
 import type { ServerContext } from '../ServerContext';
 import { readActiveUser } from './readActiveUser';
 
@@ -27,7 +27,7 @@ export async function consumeRateLimit(
 ): Promise<void> {
   const path = userId ? `users/${userId}/rateLimits` : 'rateLimits';
   const counters = context.db.collection(path) as CollectionReference<Counter>;
-  const reference = counters.doc(createHmac('sha256', context.hashKey).update(key).digest('hex'));
+  const reference = counters.doc(computeKeyedHash(context, key));
 
   await context.db.runTransaction(async (transaction) => {
     if (userId) await readActiveUser(context, userId, transaction);

@@ -1,8 +1,9 @@
-import { type Auth, FirebaseAuthError, type UserRecord } from 'firebase-admin/auth';
+import { type Auth, FirebaseAuthError } from 'firebase-admin/auth';
 
-async function findUser(lookup: Promise<UserRecord>): Promise<UserRecord | null> {
+/** Returns null if `request` fails because its user does not exist. */
+async function catchUserNotFound<Result>(request: Promise<Result>): Promise<Result | null> {
   try {
-    return await lookup;
+    return await request;
   } catch (error) {
     if (error instanceof FirebaseAuthError && error.hasCode('user-not-found')) return null;
     throw error;
@@ -10,12 +11,17 @@ async function findUser(lookup: Promise<UserRecord>): Promise<UserRecord | null>
 }
 
 export async function hasAuthUser(auth: Auth, userId: string): Promise<boolean> {
-  return (await findUser(auth.getUser(userId))) !== null;
+  return (await catchUserNotFound(auth.getUser(userId))) !== null;
+}
+
+/** A missing user is a success. */
+export async function deleteAuthUser(auth: Auth, userId: string): Promise<void> {
+  await catchUserNotFound(auth.deleteUser(userId));
 }
 
 /** Returns the id of the account that owns the proven address `email`, creating it if needed. */
 export async function resolveUserId(auth: Auth, email: string): Promise<string> {
-  const user = await findUser(auth.getUserByEmail(email));
+  const user = await catchUserNotFound(auth.getUserByEmail(email));
   if (!user) return (await auth.createUser({ email, emailVerified: true })).uid;
 
   if (!user.emailVerified) {

@@ -1,7 +1,7 @@
-import { createHmac } from 'node:crypto';
 import { ApiError } from '@domain/apiError';
 import { HOUR_MS } from '@domain/localDate';
 import type { CollectionReference, DocumentReference } from 'firebase-admin/firestore';
+import { computeKeyedHash } from '../computeKeyedHash';
 import type { ServerContext } from '../ServerContext';
 
 /** How long a record outlives its last change. Exceeds the code's lifetime and the lock. */
@@ -16,10 +16,6 @@ interface SignInRecord {
   failedTryCount: number;
   lockedUntil: number;
   updatedAt: number;
-}
-
-function computeKeyedHash(context: ServerContext, text: string): string {
-  return createHmac('sha256', context.hashKey).update(text).digest('hex');
 }
 
 export function hashCode(context: ServerContext, email: string, code: string): string {
