@@ -8,7 +8,6 @@ import type { MeasuredAsset } from './MeasuredAsset';
  * limit are applied by the planner, so they hold for each implementation.
  */
 export interface Curator {
-  readonly usesModel: boolean;
   /** Omits the assets that a rule excludes. */
   assessShots(request: AssessmentRequest): Promise<Assessment[]>;
   writeCaption(request: CaptionRequest): Promise<string>;

@@ -13,7 +13,7 @@ import { HOUR_MS, MINUTE_MS } from '@domain/localDate';
 import type { Post } from '@domain/post';
 import { range, uniq } from 'es-toolkit';
 import fc from 'fast-check';
-import { listOfferedAssetIds } from './planning/planSegmentUpdate';
+import { listOfferedAssetIds } from '../posts/slideAssets';
 
 const START_TIME = buildAsset().takenAt;
 const BERKELEY = { lat: 37.87, lng: -122.27 };

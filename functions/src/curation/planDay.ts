@@ -1,6 +1,7 @@
 import type { Coordinates } from '@domain/coordinates';
 import type { LocalDate } from '@domain/localDate';
 import type { Moment, Post } from '@domain/post';
+import { getSlideAssetIds, listOfferedAssetIds } from '../posts/slideAssets';
 import type { CurationContext, Shot } from './Curator';
 import type { MeasuredAsset } from './MeasuredAsset';
 import type { PostDraft } from './PostDraft';
@@ -10,7 +11,7 @@ import { createDraftWriter } from './planning/createDraftWriter';
 import { createWhyLineWriter } from './planning/createWhyLineWriter';
 import { describeMoments } from './planning/describeMoments';
 import { groupMoments } from './planning/groupMoments';
-import { isTouched, listOfferedAssetIds, planSegmentUpdate } from './planning/planSegmentUpdate';
+import { isTouched, planSegmentUpdate } from './planning/planSegmentUpdate';
 import { splitShots } from './planning/splitShots';
 import { type AssetResult, findTakeGroups, listAssetResults } from './planning/takeGroups';
 
@@ -23,7 +24,7 @@ export interface DayRequest extends CurationContext {
   /** Curated assets to judge again, because their image or the user's rules changed. */
   editedAssetIds: string[];
   homeLocation: Coordinates | null;
-  /** Captions of the user's recent posts on other days. */
+  /** Captions of the user's recent posts on other days, oldest first. */
   usedCaptions: string[];
 }
 
@@ -57,19 +58,20 @@ export async function planDay(request: DayRequest): Promise<DayPlan> {
       const posts = findPostsOfAssets(existingPosts, new Set(shots.flatMap(getMemberIds)));
       const update = planSegmentUpdate({ shots, posts, getMemberIds, editedAssetIds });
       for (const post of update.retainedPosts) unchangedPosts.add(post);
-      if (update.shots.length === 0) continue;
 
       const replaceablePosts = posts.filter((post) => !unchangedPosts.has(post));
-      const assessments = await assessWithTaste(request, update.shots, null);
-      for (const composition of composePosts(assessments, update.allowsStory)) {
-        drafts.push(await writeDraft({ composition, moment, writeWhyLines, replaceablePosts }));
+      for (const selection of update.selections) {
+        const assessments = await assessWithTaste(request, selection.shots, null);
+        for (const composition of composePosts(assessments, selection.allowsStory)) {
+          drafts.push(await writeDraft({ composition, moment, writeWhyLines, replaceablePosts }));
+        }
       }
     }
   }
 
   const finalPosts = [...unchangedPosts, ...drafts];
   const finalPostIds = new Set(finalPosts.map(({ id }) => id));
-  const slideAssetIds = finalPosts.flatMap(({ slides }) => slides.map(({ assetId }) => assetId));
+  const slideAssetIds = finalPosts.flatMap(getSlideAssetIds);
   return {
     moments,
     posts: drafts,

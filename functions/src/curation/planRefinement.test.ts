@@ -31,6 +31,7 @@ async function refine(note: string, overrides: Partial<Post> = {}, slideId = 'sl
     note,
     assets: await buildMeasuredAssets(1, 8, (seed) => ({ analysis: MEASUREMENTS_BY_SEED[seed] })),
     homeLocation: null,
+    usedCaptions: [],
   });
 }
 

@@ -22,8 +22,8 @@ interface RefinementRequest extends CurationContext {
   /** The assets of `post.slides` and `post.alternatives`. */
   assets: MeasuredAsset[];
   homeLocation: Coordinates | null;
-  /** Captions of the user's other recent posts. */
-  usedCaptions?: string[];
+  /** Captions of the user's recent posts, oldest first. */
+  usedCaptions: string[];
 }
 
 interface Refinement {
@@ -103,7 +103,7 @@ function resizePost(post: Post, change: number, assessments: Assessments): Refin
 async function reviseCaption(
   post: Post,
   { changesCaption }: NoteIntent,
-  { curator, profile, assets, note, homeLocation, usedCaptions = [] }: RefinementRequest
+  { curator, profile, assets, note, homeLocation, usedCaptions }: RefinementRequest
 ): Promise<Refinement> {
   if (!changesCaption) return { post, summary: '' };
   if (post.isCaptionEdited) return { post, summary: 'You wrote this caption, so it stays.' };

@@ -1,5 +1,5 @@
 import { buildMeasuredAssets, curatePost } from '@dev/testing/curationFactories';
-import { listOfferedAssetIds } from './planning/planSegmentUpdate';
+import { listOfferedAssetIds } from '../posts/slideAssets';
 import { doesRuleRequireAi } from './rules';
 
 test.each([

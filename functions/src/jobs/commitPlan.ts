@@ -4,6 +4,7 @@ import { difference, isEqual, sortBy } from 'es-toolkit';
 import type { Timestamp, Transaction } from 'firebase-admin/firestore';
 import type { MeasuredAsset } from '../curation/MeasuredAsset';
 import type { DayPlan } from '../curation/planDay';
+import { getSlideAssetIds } from '../posts/slideAssets';
 import { readByIds, readFields } from '../queries';
 import { getUserReferences } from '../references';
 import type { ServerContext } from '../ServerContext';
@@ -80,11 +81,11 @@ export function commitPlan(context: ServerContext, lease: DayLease, planned: Pla
 
 /** Returns what a plan depends on. Typing the caption of a touched post does not change it. */
 function getSelections(posts: Post[]) {
-  return sortBy(posts, ['id']).map(({ id, isTouched, slides, rejectedAssetIds }) => ({
-    id,
-    isTouched,
-    assetIds: slides.map(({ assetId }) => assetId).sort(),
-    rejectedAssetIds,
+  return sortBy(posts, ['id']).map((post) => ({
+    id: post.id,
+    isTouched: post.isTouched,
+    assetIds: getSlideAssetIds(post).sort(),
+    rejectedAssetIds: post.rejectedAssetIds,
   }));
 }
 
@@ -107,7 +108,7 @@ function writeAssetResults(
   for (const { assetId, duplicateOf, excluded } of plan.assetResults) {
     const asset = assetById.get(assetId);
     if (!asset) continue;
-    const result = { duplicateOf, excluded, curatedVersion: asset.version };
+    const result = { duplicateOf, excluded, curatedHash: asset.hash };
     if (asset.isCurated && isEqual(asset, { ...asset, ...result })) continue;
     transaction.update(assets.doc(assetId), {
       ...result,

@@ -186,7 +186,9 @@ test.each(['untouched', 'touched'])(
     const portraitSize = { width: 200, height: 400 };
     const { analysis } = await drawTestImage(0);
     await references.analyses.doc('day1-photo0').set({ ...analysis, ...portraitSize });
-    await references.assets.doc('day1-photo0').update({ version: 2, ...portraitSize });
+    await references.assets
+      .doc('day1-photo0')
+      .update({ version: 2, hash: 'edited', ...portraitSize });
 
     await curateDay(context, user.userId, DATE);
     const { slides } = await readCarousel(user);
@@ -197,6 +199,21 @@ test.each(['untouched', 'touched'])(
     expect((await readUserState(user)).balance).toBe(98);
   }
 );
+
+test("a new version with the same pixels keeps the user's crop", async () => {
+  const photos = buildPhotos(2);
+  await curate(photos);
+  const { id: postId, slides } = await readCarousel(user);
+  const change = { type: 'crop', slideId: slides[0].id, center: { x: 1, y: 0.5 } } as const;
+  const croppedPost = await changePost(user, { changeId: 'crop', postId, change });
+
+  await uploadPhotos(
+    user,
+    photos.map((photo) => ({ ...photo, version: photo.version + 1 }))
+  );
+  await context.drainTasks();
+  expect(await readCarousel(user)).toEqual(croppedPost);
+});
 
 describe('the model', () => {
   test.each([

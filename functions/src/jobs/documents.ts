@@ -14,8 +14,11 @@ export interface StoredJob extends Job {
 }
 
 export interface StoredAsset extends Asset {
-  /** The `version` that curation last judged. A different `version` is an edited photo. */
-  curatedVersion?: number;
+  /**
+   * The `hash` that curation last judged. `version` does not identify an edit: a phone can change a
+   * photo's modification time and leave its pixels.
+   */
+  curatedHash?: string | null;
 }
 
 /** One page of a job's assets, from `registerAssets` until the job has claimed them. */

@@ -42,5 +42,5 @@ export function getPayingJobs({ curatableAssets, jobs }: DayInput): StoredJob[] 
 }
 
 export function isEdited(asset: StoredAsset): boolean {
-  return asset.isCurated && asset.curatedVersion !== asset.version;
+  return asset.isCurated && asset.curatedHash !== asset.hash;
 }

@@ -5,15 +5,15 @@ import type { UserReferences } from '../references';
 
 const RECENT_POST_COUNT = 40;
 
-/** Returns the captions of recent posts on days other than `date`, and when they were read. */
-export async function readUsedCaptions({ posts }: UserReferences, date: LocalDate) {
+/** Returns the captions of recent posts, except those of `omittedDate`, and when they were read. */
+export async function readUsedCaptions({ posts }: UserReferences, omittedDate?: LocalDate) {
   const { docs, readTime } = await posts
     .orderBy('createdAt', 'desc')
     .limit(RECENT_POST_COUNT)
     .select('date', 'caption')
     .get();
-  const otherDays = docs.filter((post) => post.get('date') !== date);
-  return { captions: otherDays.map((post): string => post.get('caption')), readTime };
+  const oldestFirst = docs.filter((post) => post.get('date') !== omittedDate).reverse();
+  return { captions: oldestFirst.map((post): string => post.get('caption')), readTime };
 }
 
 /**

@@ -84,6 +84,17 @@ test('refinements are rate-limited, and a repeated one is still answered', async
   expect(await refinePost(user, input)).toEqual(refined);
 });
 
+test('a new caption differs from that of another post of the day', async () => {
+  const { posts } = getUserReferences(context.db, user.userId);
+  const captionInput = { ...input, note: 'New caption' };
+  const { caption } = (await refinePost(user, captionInput)).post;
+  await posts.doc(post.id).set(post);
+  await posts.doc('other').set({ ...post, id: 'other', caption });
+
+  const refined = await refinePost(user, { ...captionInput, changeId: 'second' });
+  expect([post.caption, caption]).not.toContain(refined.post.caption);
+});
+
 test('a locked post is refused', async () => {
   await getUserReferences(context.db, user.userId).posts.doc(post.id).update({ locked: true });
   await expect(refinePost(user, input)).rejects.toMatchObject({ reason: 'post-locked' });

@@ -6,11 +6,13 @@ import type { User } from '@domain/user';
 import { consumeRateLimit } from '../api/consumeRateLimit';
 import { planRefinement } from '../curation/planRefinement';
 import { loadCurationInput } from '../jobs/loadCurationInput';
+import { readUsedCaptions } from '../jobs/usedCaptions';
 import { readByIds } from '../queries';
 import { getUserReferences } from '../references';
 import { readAppliedRules } from '../rules/readAppliedRules';
 import type { UserContext } from '../ServerContext';
 import { commitChange, readChangeTarget } from './commitChange';
+import { listOfferedAssetIds } from './slideAssets';
 
 type Input = ApiInput<'refinePost'>;
 type Output = ApiOutputs['refinePost'];
@@ -38,14 +40,15 @@ export async function refinePost(context: UserContext, input: Input): Promise<Ou
 }
 
 async function runCurator(context: UserContext, user: User, post: Post, { slideId, note }: Input) {
-  const assetIds = [...post.slides, ...post.alternatives].map(({ assetId }) => assetId);
-  const [assets, rules] = await Promise.all([
-    readByIds(getUserReferences(context.db, user.id).assets, assetIds),
+  const references = getUserReferences(context.db, user.id);
+  const [assets, rules, { captions: usedCaptions }] = await Promise.all([
+    readByIds(references.assets, listOfferedAssetIds(post)),
     readAppliedRules(context, user),
+    readUsedCaptions(references),
   ]);
   const analyzedAssets = [...assets.values()].filter(({ isAnalyzed }) => isAnalyzed);
   const curationInput = await loadCurationInput(context, user, analyzedAssets);
-  return planRefinement({ ...curationInput, post, slideId, note, rules });
+  return planRefinement({ ...curationInput, post, slideId, note, rules, usedCaptions });
 }
 
 /** Returns null if the post is no longer at `plannedRevision`. */

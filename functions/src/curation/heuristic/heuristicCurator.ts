@@ -22,7 +22,6 @@ const SLIDE_COUNT_STEP = 0.3;
 
 /** Judges by measurements alone and sends nothing anywhere. */
 export const heuristicCurator: Curator = {
-  usesModel: false,
   assessShots: async (request) => assessShots(request),
   writeCaption: async (request) => writeCaption(request),
   interpretNote: async (note, slideCount) => interpretNote(note, slideCount),

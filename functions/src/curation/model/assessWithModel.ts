@@ -1,7 +1,7 @@
 import { pointSchema } from '@domain/crop';
 import { MAX_WHY_LINE_LENGTH } from '@domain/limits';
 import type { UserContent } from 'ai';
-import { clamp, compact, groupBy } from 'es-toolkit';
+import { chunk, clamp, compact, groupBy } from 'es-toolkit';
 import sharp from 'sharp';
 import { z } from 'zod';
 import type { Assessment, AssessmentRequest } from '../Curator';
@@ -11,6 +11,8 @@ import type { ModelClient } from './createModelClient';
 import { ASSESSMENT_INSTRUCTIONS } from './prompts';
 
 const MAX_BATCH_IMAGE_COUNT = 20;
+/** One request at a time would take a day of thousands of photos past the task's timeout. */
+const MAX_CONCURRENT_REQUEST_COUNT = 4;
 const MAX_ASSESSED_TAKE_COUNT = 3;
 /** Enough to judge faces, and keeps a full batch at a few megabytes. */
 const MODEL_IMAGE_EDGE_PX = 1024;
@@ -38,20 +40,29 @@ export async function assessWithModel(
   request: AssessmentRequest
 ): Promise<Assessment[]> {
   const measured = await heuristicCurator.assessShots(request);
-  const hasModelRules = request.rules.some(doesRuleRequireAi);
   const assessments: Assessment[] = [];
-  for (const batch of createBatches(measured)) {
-    const verdicts = await requestVerdicts(requestReply, batch, request);
-    for (const [index, assessment] of batch.entries()) {
-      const verdict = verdicts.find(({ id }) => id === getImageId(index));
-      // An image without a verdict was not checked against the rules, so it is not posted.
-      if (!verdict && !hasModelRules) assessments.push(assessment);
-      if (verdict && !(verdict.breaksRule && request.rules.length > 0)) {
-        assessments.push(applyVerdict(assessment, verdict));
-      }
-    }
+  for (const batches of chunk(createBatches(measured), MAX_CONCURRENT_REQUEST_COUNT)) {
+    const results = await Promise.all(
+      batches.map((batch) => assessBatch(requestReply, batch, request))
+    );
+    assessments.push(...results.flat());
   }
   return assessments;
+}
+
+async function assessBatch(
+  requestReply: ModelClient,
+  batch: Assessment[],
+  request: AssessmentRequest
+): Promise<Assessment[]> {
+  const { rules } = request;
+  const verdicts = await requestVerdicts(requestReply, batch, request);
+  return batch.flatMap((assessment, index) => {
+    const verdict = verdicts.find(({ id }) => id === getImageId(index));
+    // An image without a verdict was not checked against the rules, so it is not posted.
+    if (!verdict) return rules.some(doesRuleRequireAi) ? [] : assessment;
+    return verdict.breaksRule && rules.length > 0 ? [] : applyVerdict(assessment, verdict);
+  });
 }
 
 /** The takes of one shot share a batch, so that the model can compare them. */

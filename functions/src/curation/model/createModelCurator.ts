@@ -28,7 +28,6 @@ export function createModelCurator(
 ): Curator {
   const requestReply = createModelClient(settings, timeoutMs);
   return {
-    usesModel: true,
     assessShots: (request) => assessWithModel(requestReply, request),
     writeCaption: (request) => writeCaption(requestReply, request),
     interpretNote: (note, slideCount) => interpretNote(requestReply, note, slideCount),

@@ -10,6 +10,9 @@ import { createId } from './createId';
 import type { DescribedAssessment, WhyLineWriter } from './createWhyLineWriter';
 import { getCrop } from './cropping';
 
+/** Bounds the work per caption on a day with very many posts. */
+const MAX_COMPARED_CAPTION_COUNT = 100;
+
 interface DayContext extends CurationContext {
   existingPosts: Post[];
   homeLocation: Coordinates | null;
@@ -53,7 +56,7 @@ export function createDraftWriter(context: DayContext) {
       type,
       slides: picks,
       voice: profile.voiceProfile,
-      usedCaptions,
+      usedCaptions: new Set([...usedCaptions].slice(-MAX_COMPARED_CAPTION_COUNT)),
       revision: null,
     });
     usedCaptions.add(caption);

@@ -12,9 +12,9 @@ import { HOUR_MS } from '@domain/localDate';
 import type { Post } from '@domain/post';
 import { intersection } from 'es-toolkit';
 import fc from 'fast-check';
+import { listOfferedAssetIds } from '../../posts/slideAssets';
 import type { MeasuredAsset } from '../MeasuredAsset';
 import { recropAsset } from '../recropAsset';
-import { listOfferedAssetIds } from './planSegmentUpdate';
 
 let assets: MeasuredAsset[];
 let post: Post;
@@ -90,6 +90,38 @@ test('a rejected photo is not picked again, nor is a new take of it', async () =
   const retake = await buildRetake(Number(assetId.replace('asset-', '')), 'retake');
   const { posts } = await addAssets([retake, ...(await buildMeasuredAssets(20, 23))], changedPost);
   expect(posts.flatMap(listOfferedAssetIds).sort()).toEqual(['asset-20', 'asset-21', 'asset-22']);
+});
+
+describe('an untouched story beside a touched carousel', () => {
+  async function applyRule(isStoryExcluded: boolean) {
+    const portraitSize = { width: 900, height: 1600 };
+    const momentAssets = markCurated(
+      await buildMeasuredAssets(10, 22, () => ({ analysis: portraitSize }))
+    );
+    const [carousel, story] = (await curateAssets(momentAssets)).posts;
+    const ruledAssets = momentAssets.map((asset) => {
+      const isDocument = isStoryExcluded && asset.id === story.slides[0].assetId;
+      return { ...asset, analysis: { ...asset.analysis, isDocument } };
+    });
+    const plan = await curateAssets(ruledAssets, {
+      existingPosts: [{ ...carousel, isTouched: true }, story],
+      rules: ['No receipts'],
+      editedAssetIds: momentAssets.map(({ id }) => id),
+    });
+    return { story, plan };
+  }
+
+  test('is removed by a new rule that excludes its photo', async () => {
+    const { story, plan } = await applyRule(true);
+    expect(plan).toMatchObject({ posts: [], removedPostIds: [story.id] });
+  });
+
+  test('keeps its id and photo under a new rule that allows it', async () => {
+    const { story, plan } = await applyRule(false);
+    expect(plan.posts).toMatchObject([
+      { id: story.id, slides: [{ assetId: story.slides[0].assetId }] },
+    ]);
+  });
 });
 
 test('U10: an edited photo is cropped again in an untouched post', async () => {

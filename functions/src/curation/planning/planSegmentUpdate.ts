@@ -1,5 +1,6 @@
 import type { Post } from '@domain/post';
-import { partition } from 'es-toolkit';
+import { difference, partition } from 'es-toolkit';
+import { listOfferedAssetIds } from '../../posts/slideAssets';
 import type { Shot } from '../Curator';
 
 /** New shots that justify a further carousel beside one that the user has touched. */
@@ -15,9 +16,8 @@ interface Segment {
 }
 
 interface SegmentUpdate {
-  /** The shots to make posts from. Empty if nothing is to be curated. */
-  shots: Shot[];
-  allowsStory: boolean;
+  /** The sets of shots to make posts from, each on its own. */
+  selections: { shots: Shot[]; allowsStory: boolean }[];
   /** Untouched posts that stay as they are. The segment's other untouched posts are replaced. */
   retainedPosts: Post[];
 }
@@ -26,19 +26,16 @@ export function isTouched(post: Post): boolean {
   return post.isTouched || post.state !== 'ready';
 }
 
-export function listOfferedAssetIds({ slides, alternatives }: Post): string[] {
-  return [...slides, ...alternatives].map(({ assetId }) => assetId);
-}
-
 /** Decides what may be curated without changing or repeating anything that the user has touched. */
 export function planSegmentUpdate(segment: Segment): SegmentUpdate {
   const [touchedPosts, untouchedPosts] = partition(segment.posts, isTouched);
   const availableShots = excludeShotsOf(touchedPosts, segment.shots, segment);
   if (segment.posts.length > 0 && isUpToDate(untouchedPosts, availableShots, segment)) {
-    return { shots: [], allowsStory: false, retainedPosts: untouchedPosts };
+    return { selections: [], retainedPosts: untouchedPosts };
   }
   if (!touchedPosts.some(({ type }) => type === 'carousel')) {
-    return { shots: availableShots, allowsStory: touchedPosts.length === 0, retainedPosts: [] };
+    const allowsStory = touchedPosts.length === 0;
+    return { selections: [{ shots: availableShots, allowsStory }], retainedPosts: [] };
   }
 
   const [stories, furtherCarousels] = partition(untouchedPosts, ({ type }) => type === 'story');
@@ -55,8 +52,20 @@ export function planSegmentUpdate(segment: Segment): SegmentUpdate {
         !isCurated || takenAt > lastOfferedTime || furtherAssetIds.has(id)
     )
   );
-  const shots = newShots.length >= MIN_FURTHER_CAROUSEL_SHOT_COUNT ? newShots : [];
-  return { shots, allowsStory: false, retainedPosts: stories };
+
+  const getStoryShots = (story: Post) =>
+    difference(availableShots, excludeShotsOf([story], availableShots, segment));
+  const [currentStories, staleStories] = partition(stories, (story) =>
+    isUpToDate([story], getStoryShots(story), segment)
+  );
+  const selections = staleStories.map((story) => ({
+    shots: getStoryShots(story),
+    allowsStory: true,
+  }));
+  if (newShots.length >= MIN_FURTHER_CAROUSEL_SHOT_COUNT) {
+    selections.push({ shots: newShots, allowsStory: false });
+  }
+  return { selections, retainedPosts: currentStories };
 }
 
 function excludeShotsOf(posts: Post[], shots: Shot[], { getMemberIds }: Segment): Shot[] {
