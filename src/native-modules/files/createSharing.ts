@@ -1,4 +1,5 @@
 import Clipboard from '@react-native-clipboard/clipboard';
+import { Platform } from 'react-native';
 import Share from 'react-native-share';
 import type { Sharing } from '@/services/Sharing';
 import { getFileUri } from './paths';
@@ -12,7 +13,8 @@ export function createSharing(): Sharing {
       // On Android, `urls` sends ACTION_SEND_MULTIPLE, which Instagram Stories does not accept.
       const content = urls.length === 1 ? { url: urls[0] } : { urls };
       const { success } = await Share.open({ ...content, failOnCancel: false });
-      return success ? 'shared' : 'cancelled';
+      // On Android, `success` is also false after a share to an app that sets no activity result.
+      return success || Platform.OS === 'android' ? 'shared' : 'cancelled';
     },
   };
 }

@@ -1,4 +1,5 @@
 import { disk, readFakeFile, resetDisk, writeFakeFile } from '@dev/testing/phone/fakeFileSystem';
+import { testOnAndroid, testOnIos } from '@dev/testing/phone/platformTests';
 import type { UploadOptions } from 'expo-file-system';
 import Share from 'react-native-share';
 import { createFileStore } from './createFileStore';
@@ -131,8 +132,13 @@ describe('sharing', () => {
     expect(openSheet).toHaveBeenLastCalledWith({ ...expectedContent, failOnCancel: false });
   });
 
-  test('a dismissed sheet is cancelled', async () => {
+  testOnIos('a dismissed sheet is cancelled', async () => {
     openSheet.mockResolvedValue({ success: false, dismissedAction: true, message: '' });
     expect(await createSharing().shareFiles(['exports/01.jpg'])).toBe('cancelled');
+  });
+
+  testOnAndroid('a share to an app that sets no activity result is shared', async () => {
+    openSheet.mockResolvedValue({ success: false, dismissedAction: true, message: 'CANCELED' });
+    expect(await createSharing().shareFiles(['exports/01.jpg'])).toBe('shared');
   });
 });
