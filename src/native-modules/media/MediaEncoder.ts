@@ -21,6 +21,11 @@ export interface ExportRequest extends VideoRequest {
 export interface MediaEncoder {
   /** Writes a JPEG. expo-image-manipulator's own encoder keeps Display P3 and HDR gain maps. */
   writeImage(image: ImageRef, outputUri: string, quality: number): Promise<void>;
+  /**
+   * Downloads from iCloud the full-quality, edited version that the video functions read.
+   * expo-media-library downloads only the unedited version. Absent on Android.
+   */
+  downloadVideo?(sourceUri: string): Promise<void>;
   /** Writes a JPEG that fits in `size`. expo-video's thumbnails fail for slow motion on iOS. */
   writeVideoFrame(request: VideoRequest & { timeSec: number; quality: number }): Promise<Size>;
   /**

@@ -155,6 +155,24 @@ describe('videos', () => {
     expect(readOutput()).toMatchObject({ timeSec: 4, size: { width: 1568, height: 882 } });
   });
 
+  testOnIos('U7: a failed download of the edited version is cloud-unavailable', async () => {
+    const processor = createProcessor({
+      downloadVideo: () => Promise.reject(new Error('Offline')),
+    });
+    const transcoding = processor.transcodeVideo(createRequest(addVideo()));
+    await expect(transcoding).rejects.toMatchObject({ reason: 'cloud-unavailable' });
+  });
+
+  testOnIos('U7: an abort ends the wait for the edited version', async () => {
+    const controller = new AbortController();
+    const processor = createProcessor({
+      downloadVideo: () => new Promise(() => controller.abort()),
+    });
+    const request = { ...createRequest(addVideo(), controller.signal), ...JPEG_OPTIONS };
+    const extraction = processor.extractKeyframe({ ...request, timeSec: 4 });
+    await expect(extraction).rejects.toMatchObject({ reason: 'cloud-unavailable' });
+  });
+
   test('an abort cancels the export and removes its partial file', async () => {
     const controller = new AbortController();
     const runningIds = new Set<string>();

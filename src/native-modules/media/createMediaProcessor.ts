@@ -5,7 +5,7 @@ import PQueue from 'p-queue';
 import type { FileStore } from '@/services/FileStore';
 import { MediaError, type MediaProcessor } from '@/services/MediaProcessor';
 import { logFailure } from '@/utils/logFailure';
-import { loadOriginal } from '../camera-roll/loadOriginal';
+import { loadOriginal, waitForDownload } from '../camera-roll/loadOriginal';
 import { createParentDirectory, getFileUri, toMediaError } from '../files/paths';
 import { exportVideo } from './exportVideo';
 import { limitLongEdge, limitToFullHd, listResizeSteps, toPixelRectangle } from './geometry';
@@ -92,6 +92,13 @@ export function createMediaProcessor(encoder: MediaEncoder, files: FileStore): M
     );
   }
 
+  const writeFromVideo: typeof writeOutput = (request, write) =>
+    writeOutput(request, async (original, outputUri) => {
+      const download = encoder.downloadVideo?.(request.localId);
+      if (download) await waitForDownload(request.localId, download, request.signal);
+      return write(original, outputUri);
+    });
+
   return {
     resizePhoto: ({ maxEdgePx, quality, ...request }) =>
       writePhoto(request, {
@@ -105,18 +112,18 @@ export function createMediaProcessor(encoder: MediaEncoder, files: FileStore): M
     },
 
     extractKeyframe: ({ timeSec, maxEdgePx, quality, ...request }) =>
-      writeOutput(request, async (original, outputUri) => {
+      writeFromVideo(request, async (original, outputUri) => {
         const size = limitLongEdge(await getUprightSize(original), maxEdgePx);
         const sourceUri = request.localId;
         return encoder.writeVideoFrame({ sourceUri, outputUri, size, timeSec, quality });
       }),
 
     transcodeVideo: (request) =>
-      writeOutput(request, async (original) => {
+      writeFromVideo(request, async (original) => {
         const size = limitToFullHd(await getUprightSize(original));
         await exportVideo({ encoder, files }, { ...request, crop: FULL_CROP, size });
       }),
 
-    cropVideo: (request) => writeOutput(request, () => exportVideo({ encoder, files }, request)),
+    cropVideo: (request) => writeFromVideo(request, () => exportVideo({ encoder, files }, request)),
   };
 }
