@@ -54,7 +54,7 @@ export interface Assessment {
 export interface CaptionRequest {
   type: Post['type'];
   slides: { asset: MeasuredAsset; whyLine: string }[];
-  /** Null at home, without coordinates, and far from any town. */
+  /** A town or a landmark. Null at home, without coordinates, and far from both. */
   town: { name: string; isInside: boolean } | null;
   /** Names that the caption must not contain. */
   homeTownNames: string[];

@@ -20,6 +20,14 @@ test('captions name the town on a trip', async () => {
   for (const caption of await writeCaptions(8, PARIS, BERKELEY)) expect(caption).toContain('Paris');
 });
 
+test.each([
+  ['Zion', { lat: 37.25, lng: -112.95 }],
+  ['the Cairngorms', { lat: 57.07, lng: -3.67 }],
+])('a caption away from any town names the landmark: %s', async (name, location) => {
+  const [caption] = await writeCaptions(1, location, BERKELEY);
+  expect(caption?.toLowerCase()).toContain(name.toLowerCase());
+});
+
 test('captions never name the home town', async () => {
   expect((await writeCaptions(20, BERKELEY, BERKELEY)).join()).not.toMatch(/berkeley/i);
 });

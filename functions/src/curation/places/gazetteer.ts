@@ -1,4 +1,5 @@
 import { type Coordinates, getDistanceKm } from '@domain/coordinates';
+import { findLandmark } from '@domain/findLandmark';
 import { minBy, once } from 'es-toolkit';
 import { around } from 'geokdbush';
 import KDBush from 'kdbush';
@@ -8,8 +9,8 @@ const MIN_TOWN_RADIUS_KM = 5;
 const MAX_CITY_RADIUS_KM = 25;
 /** Estimates a city's extent from its population: 3 km for 130,000 and 12 km for 2 million. */
 const RESIDENTS_PER_SQUARE_KM = 4500;
-/** Out of town, a larger town is a better landmark up to this multiple of the nearest distance. */
-const LANDMARK_DISTANCE_RATIO = 1.3;
+/** Out of town, a larger town is the better name up to this multiple of the nearest distance. */
+const LARGER_TOWN_DISTANCE_RATIO = 1.3;
 /** Keeps a city from losing to a small place whose center happens to be very near. */
 const CENTER_TOLERANCE_KM = 1;
 /** GeoNames' feature code for a section of a city. */
@@ -22,6 +23,8 @@ export interface Town {
   isInside: boolean;
   /** The district or village at the location; `name` if none is listed. */
   districtName: string;
+  /** The park or island at a location outside the town. */
+  landmarkName: string | undefined;
 }
 
 const loadGazetteer = once(async () => {
@@ -51,21 +54,23 @@ export async function findTown(location: Coordinates): Promise<Town> {
 
   const [nearest] = listTowns(1, Infinity);
   if (!nearest) throw new Error('The gazetteer has no entries.');
-  const landmarkDistanceKm = nearest.distanceKm * LANDMARK_DISTANCE_RATIO;
-  const candidates = listTowns(Infinity, Math.max(landmarkDistanceKm, MAX_CITY_RADIUS_KM)).filter(
+  const searchRadiusKm = nearest.distanceKm * LARGER_TOWN_DISTANCE_RATIO;
+  const candidates = listTowns(Infinity, Math.max(searchRadiusKm, MAX_CITY_RADIUS_KM)).filter(
     ({ country, adminCode, featureCode, distanceKm, radiusKm }) =>
       country === nearest.country &&
       adminCode === nearest.adminCode &&
       featureCode !== DISTRICT_FEATURE_CODE &&
-      distanceKm <= Math.max(landmarkDistanceKm, radiusKm)
+      distanceKm <= Math.max(searchRadiusKm, radiusKm)
   );
   const town =
     minBy(candidates, (item) => (item.distanceKm + CENTER_TOLERANCE_KM) / item.radiusKm) ?? nearest;
+  const isInside = town.distanceKm <= Math.max(town.radiusKm, MIN_TOWN_RADIUS_KM);
   return {
     name: town.name,
     location: town.location,
     distanceKm: town.distanceKm,
-    isInside: town.distanceKm <= Math.max(town.radiusKm, MIN_TOWN_RADIUS_KM),
+    isInside,
+    landmarkName: isInside ? undefined : findLandmark(location),
     districtName: nearest.distanceKm <= DISTRICT_RADIUS_KM ? nearest.name : town.name,
   };
 }

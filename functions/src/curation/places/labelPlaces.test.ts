@@ -21,8 +21,9 @@ test.each([
   ['San Francisco', 37.808, -122.41],
   ['Berkeley', 37.87, -122.27],
   ['Yosemite Valley', 37.73, -119.56],
-  ['Near West Yellowstone', 44.46, -110.83],
-  ['Near Jackson', 43.66, -110.67],
+  ['Yellowstone', 44.46, -110.83],
+  ['Zion', 37.25, -112.95],
+  ['Near Jackson', 43.52, -110.65],
 ])('the label is %s at %d, %d', async (expectedLabel, lat, lng) => {
   expect(await labelCentroids({ lat, lng })).toEqual([expectedLabel]);
 });
@@ -42,6 +43,11 @@ test('a second place in one city is named by its district', async () => {
 
 test('a second place without a listed district is named by its direction', async () => {
   expect(await labelCentroids(NOTRE_DAME, EIFFEL_TOWER)).toEqual(['Paris', 'Paris, west side']);
+});
+
+test('a second place in a landmark is named by its direction from a town', async () => {
+  const labels = await labelCentroids({ lat: 44.52, lng: -110.84 }, { lat: 44.46, lng: -110.83 });
+  expect(labels).toEqual(['Yellowstone', 'South-east of West Yellowstone']);
 });
 
 test('places near one remote town never share a label', async () => {

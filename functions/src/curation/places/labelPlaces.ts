@@ -44,13 +44,12 @@ export async function labelPlaces(places: Place[]): Promise<(string | null)[]> {
 
 /** Returns labels from the plainest to the most specific. */
 function listLabels(town: Town, location: Coordinates): string[] {
-  const { name, districtName, isInside } = town;
+  const { name, districtName, landmarkName, isInside } = town;
   const prefix = isInside ? '' : 'Near ';
   const direction = getCompassPoint(town.location, location);
   const distanceKm = Math.max(1, Math.round(town.distanceKm));
   return [
-    `${prefix}${name}`,
-    `${prefix}${districtName}`,
+    ...(landmarkName ? [landmarkName] : [`${prefix}${name}`, `${prefix}${districtName}`]),
     isInside ? `${name}, ${direction} side` : `${upperFirst(direction)} of ${name}`,
     `${distanceKm} km ${direction} of ${name}`,
   ];
