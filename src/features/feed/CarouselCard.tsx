@@ -7,8 +7,8 @@ import { Touchable } from '@/components/Touchable';
 import { formatDate } from '@/utils/formatDate';
 import { describePost, getPostStateLabel, getPostTitle } from '../common/describePost';
 import { SlideImage } from '../common/SlideImage';
+import { CAROUSEL_CARD_RATIO } from './feedLayout';
 
-const CARD_RATIO = 0.88;
 const MAX_THUMBNAIL_COUNT = 5;
 
 export function CarouselCard({ post, onPress }: { post: Post; onPress(): void }) {
@@ -17,10 +17,10 @@ export function CarouselCard({ post, onPress }: { post: Post; onPress(): void })
     <Touchable
       aria-label={describePost(post)}
       className="mx-4 mb-2.5 overflow-hidden rounded-card bg-surface active:opacity-90"
-      style={{ aspectRatio: CARD_RATIO }}
+      style={{ aspectRatio: CAROUSEL_CARD_RATIO }}
       onPress={onPress}
     >
-      {cover && <SlideImage slide={cover} frameRatio={CARD_RATIO} />}
+      {cover && <SlideImage slide={cover} frameRatio={CAROUSEL_CARD_RATIO} />}
       <Scrim />
       <View className="flex-row justify-between gap-2 p-3">
         <Pill icon="albums" label={`Carousel · ${post.slides.length}`} className="shrink" />

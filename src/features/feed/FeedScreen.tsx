@@ -1,6 +1,6 @@
 import { LegendList } from '@legendapp/list/react-native';
 import { useValue } from '@legendapp/state/react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Screen } from '@/components/Screen';
 import { SectionTitle } from '@/components/SectionTitle';
 import { formatDay } from '@/utils/formatDate';
@@ -11,13 +11,14 @@ import { buildFeedRows, type FeedRow, isInFeed } from './buildFeedRows';
 import { CarouselCard } from './CarouselCard';
 import { FeedFooter } from './FeedFooter';
 import { FeedHeader } from './FeedHeader';
+import { getRowHeight } from './feedLayout';
 import { StoryRow } from './StoryRow';
 
-/** A day's title. A larger estimate leaves the list short of containers. */
-const MIN_ROW_HEIGHT = 50;
+const DAY_TITLE_HEIGHT = 50;
 
 export function FeedScreen() {
   const { curation, library, posts } = useSession();
+  const { width } = useWindowDimensions();
   const refresh = useAction(library.rescan);
   const { openPost, lockedStorySheet } = useOpenPost();
   const feedPosts = useValue(() => {
@@ -43,12 +44,14 @@ export function FeedScreen() {
   return (
     <Screen>
       <LegendList
+        key={width}
         data={buildFeedRows(feedPosts)}
         keyExtractor={(row) => row.key}
         getItemType={(row) => row.type}
         renderItem={renderRow}
         recycleItems={false}
-        estimatedItemSize={MIN_ROW_HEIGHT}
+        estimatedItemSize={DAY_TITLE_HEIGHT}
+        getFixedItemSize={(row) => getRowHeight(row, width)}
         maintainVisibleContentPosition={false}
         ListHeaderComponent={<FeedHeader postCount={feedPosts.length} />}
         ListFooterComponent={<FeedFooter />}
