@@ -46,10 +46,12 @@ export async function startBackend(layout: StackLayout, { isDevelopment = false 
   await assertPortsFree(backendPorts);
 
   const bundle = await bundleFunctions(layout);
+  // esbuild's service process crashes if Node exits while a context is open.
+  const stopBundler = stopOnShutdown(bundle.stop);
   const inbox = await startInbox(layout.ports.smtp);
   const emulators = await startEmulators(layout, { keepsData: isDevelopment });
   const stop = async () => {
-    await Promise.all([emulators.stop(), inbox.stop(), bundle.stop()]);
+    await Promise.all([emulators.stop(), inbox.stop(), stopBundler()]);
   };
 
   try {

@@ -7,6 +7,7 @@ import { Text } from '@/components/Text';
 import type { UploadStatus } from '@/systems/upload/UploadQueue';
 import { formatBytes, formatNumber } from '@/utils/formatCount';
 import { useSession } from '../common/SessionContext';
+import { describeProgress } from './describeProgress';
 import { formatTimeLeft, isStalled } from './describeUploads';
 import { useStoredBytes } from './useStoredBytes';
 
@@ -19,7 +20,9 @@ export function UploadSummary({ status }: { status: UploadStatus }) {
       collections.assets.documents$.get().filter((asset) => asset.uploadState === 'uploaded').length
   );
   const isIdle = status.phase === 'idle';
-  const isAllDone = isIdle && status.problems.length === 0;
+  const progress = describeProgress(status, useValue(collections.jobs.documents$));
+  const isAllDone = progress === null;
+  const idleLabel = progress?.title ?? 'All done';
   return (
     <Card className="gap-3 p-4">
       <View className="flex-row flex-wrap items-baseline gap-x-2">
@@ -33,11 +36,11 @@ export function UploadSummary({ status }: { status: UploadStatus }) {
           variant={isAllDone ? 'captionStrong' : 'caption'}
           tone={isAllDone ? 'accent' : 'secondary'}
         >
-          {isAllDone ? 'All done' : formatTimeLeft(status.secondsLeft)}
+          {isIdle ? idleLabel : formatTimeLeft(status.secondsLeft)}
         </Text>
       </View>
       <ProgressBar
-        fraction={isIdle ? 1 : status.fraction}
+        fraction={progress?.fraction ?? 1}
         label="Upload progress"
         isStalled={isStalled(status.phase)}
       />

@@ -12,7 +12,10 @@ const assetId = createAssetId(FAKE_DEVICE_HASH, 'local-1');
 function renderUploads(options = {}) {
   return renderScreen(UploadsScreen, {
     items: [buildCameraRollItem()],
-    documents: { jobs: [buildJob()], assets: [buildAsset({ id: assetId, localId: 'local-1' })] },
+    documents: {
+      jobs: [buildJob({ pendingDates: [] })],
+      assets: [buildAsset({ id: assetId, localId: 'local-1' })],
+    },
     handlers: { setUploadState: () => null, cancelJob: () => null },
     ...options,
   });
@@ -59,4 +62,9 @@ test('a waiting job is cancelled after a confirmation', async () => {
   await userEvent.press(screen.getByRole('button', { name: 'Stop' }));
   await userEvent.press(screen.getByRole('button', { name: 'Stop curating' }));
   expect(calls).toContainEqual({ method: 'cancelJob', input: { jobId: 'job-1' } });
+});
+
+test('a job whose assets have not arrived is not reported as done', async () => {
+  await renderUploads({ documents: { jobs: [buildJob()] } });
+  expect(await screen.findByText('Getting ready')).toBeOnTheScreen();
 });
