@@ -17,7 +17,7 @@ export function FeedHeader({ postCount }: { postCount: number }) {
   const isFirstRun = useValue(() => collections.posts.documents$.get().length === 0);
   const hasOffer = offeredAssets.length > 0;
   return (
-    <View className={postCount > 0 ? '-mb-2 px-4' : 'px-4 pb-4'}>
+    <View className={postCount > 0 ? 'px-4' : 'px-4 pb-4'}>
       <LargeHeader
         title="Feed"
         subtitle={

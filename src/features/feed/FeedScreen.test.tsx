@@ -1,11 +1,14 @@
 import { buildCameraRollItem } from '@dev/testing/createFakeCameraRoll';
 import { buildJob, buildUser } from '@dev/testing/factories';
+import { layOutLists } from '@dev/testing/layOutLists';
 import { renderScreen } from '@dev/testing/renderScreen';
 import { ApiError } from '@domain/apiError';
 import { DAY_MS } from '@domain/localDate';
 import { screen, userEvent } from '@testing-library/react-native';
 import { range } from 'es-toolkit';
 import { FeedScreen } from './FeedScreen';
+
+jest.useFakeTimers({ advanceTimers: true });
 
 function buildDay(daysAgo, count) {
   return range(count).map((index) =>
@@ -16,13 +19,15 @@ function buildDay(daysAgo, count) {
   );
 }
 
-function renderFeed({ creditBalance = 300, documents = {}, handlers = {}, ...options }) {
-  return renderScreen(FeedScreen, {
+async function renderFeed({ creditBalance = 300, documents = {}, handlers = {}, ...options }) {
+  const fakes = await renderScreen(FeedScreen, {
     items: [...buildDay(1, 8), ...buildDay(3, 4)],
     documents: { user: buildUser({ creditBalance }), ...documents },
     handlers: { registerAssets: () => null, startCuration: () => buildJob(), ...handlers },
     ...options,
   });
+  await layOutLists();
+  return fakes;
 }
 
 const findStartInput = (calls) => calls.find(({ method }) => method === 'startCuration')?.input;

@@ -28,6 +28,8 @@ export function FeedScreen() {
 
   function renderRow({ item: row }: { item: FeedRow }) {
     switch (row.type) {
+      case 'header':
+        return <FeedHeader postCount={row.postCount} />;
       case 'day':
         return (
           <View className="px-4">
@@ -50,10 +52,10 @@ export function FeedScreen() {
         getItemType={(row) => row.type}
         renderItem={renderRow}
         recycleItems={false}
+        style={{ flex: 1 }}
         estimatedItemSize={DAY_TITLE_HEIGHT}
         getFixedItemSize={(row) => getRowHeight(row, width)}
         maintainVisibleContentPosition={false}
-        ListHeaderComponent={<FeedHeader postCount={feedPosts.length} />}
         ListFooterComponent={<FeedFooter />}
         showsVerticalScrollIndicator={false}
         refreshing={refresh.isRunning}

@@ -9,6 +9,7 @@ test("a day's stories share one row after its carousels", () => {
     buildPost({ id: 'carousel-2', date: '2026-06-26' }),
   ]);
   expect(rows.map((row) => row.key)).toEqual([
+    'header',
     'day-2026-06-27',
     'carousel-1',
     'stories-2026-06-27',

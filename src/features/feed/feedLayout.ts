@@ -10,9 +10,10 @@ export function getStoryCardWidth(windowWidth: number, storyCount: number): numb
   return (windowWidth - 2 * GUTTER - CARD_GAP) / (storyCount > 2 ? 2.2 : 2);
 }
 
-/** Returns undefined for a day's title, whose height follows the font scale. */
+/** Returns undefined for a row of text, whose height follows the font scale. */
 export function getRowHeight(row: FeedRow, windowWidth: number): number | undefined {
   switch (row.type) {
+    case 'header':
     case 'day':
       return undefined;
     case 'carousel':

@@ -1,5 +1,5 @@
 import { DAY_MS } from '@domain/localDate';
-import { isEqual } from 'es-toolkit';
+import { isEqual, partition } from 'es-toolkit';
 import type { CameraRollItem } from '@/services/CameraRoll';
 import type { UserStorage } from '../storage/createUserStorage';
 import { getTakenAt, type IndexEntry } from './IndexEntry';
@@ -15,26 +15,32 @@ export type LibraryIndex = Awaited<ReturnType<typeof createLibraryIndex>>;
 
 /** The stored metadata of the camera roll. `save` writes only the shards that changed. */
 export async function createLibraryIndex(storage: UserStorage) {
-  const shards = await storage.readAll<IndexEntry[]>(SHARD_PREFIX);
-  const entriesByLocalId = new Map(
-    [...shards.values()].flat().map((entry) => [entry.localId, entry])
-  );
-  const dirtyShardNames = new Set<string>();
+  const entriesByLocalId = new Map<string, IndexEntry>();
+  const shards = new Map<string, Set<IndexEntry>>();
+  const dirtyShards = new Map<string, Set<IndexEntry>>();
   let revision = 0;
+
+  /** Returns the shard of `entry`, marked as changed. */
+  function openShard(entry: IndexEntry) {
+    const name = getShardName(entry);
+    const shard = shards.get(name) ?? new Set();
+    shards.set(name, shard);
+    dirtyShards.set(name, shard);
+    revision++;
+    return shard;
+  }
 
   function removeEntry(localId: string) {
     const entry = entriesByLocalId.get(localId);
     if (!entry) return;
     entriesByLocalId.delete(localId);
-    dirtyShardNames.add(getShardName(entry));
-    revision++;
+    openShard(entry).delete(entry);
   }
 
   function setEntry(entry: IndexEntry) {
     removeEntry(entry.localId);
     entriesByLocalId.set(entry.localId, entry);
-    dirtyShardNames.add(getShardName(entry));
-    revision++;
+    openShard(entry).add(entry);
   }
 
   /** Adds a listed item. A changed item loses its details, since an edit can change them. */
@@ -46,16 +52,15 @@ export async function createLibraryIndex(storage: UserStorage) {
   }
 
   async function save() {
-    if (dirtyShardNames.size === 0) return;
-    const dirtyShards = new Map([...dirtyShardNames].map((name) => [name, [] as IndexEntry[]]));
-    dirtyShardNames.clear();
-    for (const entry of entriesByLocalId.values())
-      dirtyShards.get(getShardName(entry))?.push(entry);
-    await storage.writeAll([...dirtyShards].filter(([, entries]) => entries.length > 0));
-    await storage.removeAll(
-      [...dirtyShards].filter(([, entries]) => entries.length === 0).map(([name]) => name)
-    );
+    const [emptyShards, filledShards] = partition([...dirtyShards], ([, { size }]) => size === 0);
+    dirtyShards.clear();
+    await storage.writeAll(filledShards.map(([name, shard]) => [name, [...shard]]));
+    await storage.removeAll(emptyShards.map(([name]) => name));
   }
+
+  const storedShards = await storage.readAll<IndexEntry[]>(SHARD_PREFIX);
+  for (const entry of [...storedShards.values()].flat()) setEntry(entry);
+  dirtyShards.clear();
 
   return {
     getEntries: () => [...entriesByLocalId.values()],
