@@ -5,6 +5,7 @@ import { getFunctionUrl, LOOPBACK_HOST } from './BackendAddress';
 import { bundleFunctions } from './bundleFunctions';
 import { assertPortsFree } from './ports';
 import { assertEmulatorPrerequisites } from './prerequisites';
+import { stopOnShutdown } from './shutdown';
 import { PROJECT_DIRECTORY, type StackLayout } from './stackLayout';
 import { copyFirestoreRules, startEmulators } from './startEmulators';
 import { startInbox } from './startInbox';
