@@ -12,6 +12,8 @@ export const switchesSchema = z.object({
   selectedLocalIds: z.array(z.string()).catch([]),
   removedLocalIds: z.array(z.string()).catch([]),
   notificationPermission: z.enum(['undetermined', 'granted', 'denied']).catch('undetermined'),
+  isPhoneSlow: z.boolean().catch(false),
+  isStoreUnavailable: z.boolean().catch(false),
   isStorageFull: z.boolean().catch(false),
   storeOutcome: z.enum(['succeed', 'cancel', 'fail', 'pending']).catch('succeed'),
   uploadFault: z

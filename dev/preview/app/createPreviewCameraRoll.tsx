@@ -1,6 +1,7 @@
 import type { CameraRoll, CameraRollItem } from '@/services/CameraRoll';
 import { MediaError } from '@/services/MediaProcessor';
 import { getRollMediaPath } from '../urls';
+import { delayIfSlow } from './delayIfSlow';
 import { PhotoPicker } from './dialogs/PhotoPicker';
 import { showAlert } from './dialogs/showAlert';
 import { showBanner } from './dialogs/showBanner';
@@ -62,7 +63,7 @@ export function createPreviewCameraRoll({ roll, switches, hardware }: PreviewPho
       return (await visibleItems).slice(offset, offset + limit);
     },
 
-    readDetails: hardware.rpc.readDetails,
+    readDetails: delayIfSlow(switches, hardware.rpc.readDetails),
     getDisplayUri: (localId) => getMediaUri('thumbnail', localId),
 
     async getPlaybackUri(localId) {

@@ -14,6 +14,7 @@ import { createPreviewNotifications } from './createPreviewNotifications';
 import { createPreviewSharing } from './createPreviewSharing';
 import { createPreviewSignIn } from './createPreviewSignIn';
 import { createPreviewUploader } from './createPreviewUploader';
+import { delayIfSlow } from './delayIfSlow';
 import type { PreviewPhone } from './PreviewPhone';
 
 const LINKS = {
@@ -26,11 +27,12 @@ function createPreviewBilling({ switches }: PreviewPhone, storage: KeyValueStora
   const billing = new FakeBilling({
     storage,
     getOutcome: () => switches.get().storeOutcome,
-    isAvailable: () => switches.get().network !== 'offline',
+    isAvailable: () => switches.get().network !== 'offline' && !switches.get().isStoreUnavailable,
   });
   switches.subscribe(['storeOutcome'], ({ storeOutcome }) => {
     if (storeOutcome === 'succeed') void billing.approvePendingPurchases();
   });
+  billing.getProducts = delayIfSlow(switches, billing.getProducts.bind(billing));
   return billing;
 }
 

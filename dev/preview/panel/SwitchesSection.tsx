@@ -47,6 +47,8 @@ const SELECTS: {
 
 const CHECKBOXES = [
   { name: 'isStorageFull', label: 'Phone storage is full' },
+  { name: 'isPhoneSlow', label: 'Photos and prices load slowly' },
+  { name: 'isStoreUnavailable', label: 'The store is unavailable' },
   { name: 'isJobFailing', label: 'Curation jobs fail' },
 ] as const;
 
