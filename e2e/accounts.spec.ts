@@ -4,13 +4,7 @@ import { writePhoto } from '@dev/sample-roll/writePhoto';
 import { createAssetId } from '@domain/asset';
 import { expect } from '@playwright/test';
 import { setHours, startOfYesterday } from 'date-fns';
-import {
-  addRule,
-  buySubscription,
-  openRules,
-  openStore,
-  pressButton,
-} from './support/storeActions';
+import { addRule, buySubscription, openRules, openStore, pressButton } from './support/actions';
 import { test } from './support/test';
 import { LISBON } from './support/writeMoments';
 

@@ -2,8 +2,8 @@ import { copyFile } from 'node:fs/promises';
 import path from 'node:path';
 import { expect, type Page } from '@playwright/test';
 import { range } from 'es-toolkit';
+import { pressButton } from './support/actions';
 import type { PreviewApp } from './support/PreviewApp';
-import { pressButton } from './support/storeActions';
 import { test } from './support/test';
 
 const PORTO = { lat: 41.1456, lng: -8.6109 };

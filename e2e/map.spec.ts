@@ -1,5 +1,5 @@
 import { expect, type Locator } from '@playwright/test';
-import { pressButton } from './support/storeActions';
+import { pressButton } from './support/actions';
 import { test } from './support/test';
 
 const PORTO = { lat: 41.1456, lng: -8.6109 };

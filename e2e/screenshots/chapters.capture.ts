@@ -1,4 +1,4 @@
-import { pressButton } from '../support/storeActions';
+import { pressButton } from '../support/actions';
 import { test } from './test';
 
 test('chapters: from the list to a finished chapter', async ({ app, page, capture }) => {
@@ -46,4 +46,12 @@ test('chapters: none', async ({ app, page, capture }) => {
   await page.getByRole('tab', { name: 'Chapters' }).click();
   await page.getByText('No chapters yet').waitFor();
   await capture('chapters-none');
+});
+
+test('chapters: scanning the history', async ({ app, page, capture }) => {
+  await app.signIn({ roll: 'drawn' });
+  await page.getByRole('button', { name: /^Curate them/ }).waitFor();
+  await app.setSwitches({ isPhoneSlow: true });
+  await page.getByRole('tab', { name: 'Chapters' }).click();
+  await capture('chapters-scanning');
 });

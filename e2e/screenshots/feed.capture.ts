@@ -34,11 +34,8 @@ test('feed: stories', async ({ app, page, capture }) => {
 });
 
 test('feed: scanning', async ({ app, page, capture }) => {
-  await page.route(/Listen\/channel/, async (route) => {
-    if (!route.request().postData()?.includes('assets')) await route.continue();
-  });
-  await app.signIn({ roll: 'drawn' });
-  await page.getByText(/Looking through your photos|Setting things up/).waitFor();
+  await app.signIn({ roll: 'drawn', isPhoneSlow: true });
+  await page.getByText('Looking through your photos').waitFor();
   await capture('feed-scanning');
 });
 
@@ -76,4 +73,19 @@ test('feed: empty roll', async ({ app, page, capture }) => {
   await app.signIn({ roll: 'empty' });
   await page.getByText('Not much to work with yet').waitFor();
   await capture('feed-empty-roll');
+});
+
+test('feed: a roll of screenshots', async ({ app, page, capture }) => {
+  await app.signIn({ roll: 'screenshots' });
+  await page.getByText(/screenshots don’t count/).waitFor();
+  await capture('feed-screenshots-only');
+});
+
+test('feed: a roll without locations', async ({ app, page, capture }) => {
+  await app.signInWithPosts([], { roll: 'no-location' });
+  await page
+    .getByRole('button', { name: /^Carousel/ })
+    .first()
+    .waitFor();
+  await capture('feed-no-locations');
 });

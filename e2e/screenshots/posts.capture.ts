@@ -4,6 +4,7 @@ import path from 'node:path';
 import { promisify } from 'node:util';
 import { isFfmpegInstalled } from '@dev/device/ffmpeg';
 import { subDays } from 'date-fns';
+import { buySubscription } from '../support/actions';
 import {
   getButton,
   getShareSheet,
@@ -11,7 +12,6 @@ import {
   selectSlide,
   waitForSheetToClose,
 } from '../support/postActions';
-import { buySubscription } from '../support/storeActions';
 import { test } from './test';
 
 const MAIN_SCREEN = { isMainScreen: true };

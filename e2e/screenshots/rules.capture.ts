@@ -1,4 +1,4 @@
-import { addRule, buySubscription, openRules, pressButton } from '../support/storeActions';
+import { addRule, buySubscription, openRules, pressButton } from '../support/actions';
 import { test } from './test';
 
 test('rules', async ({ app, page, capture }) => {

@@ -1,4 +1,4 @@
-import { openStore, pressButton } from '../support/storeActions';
+import { openStore, pressButton } from '../support/actions';
 import { test } from './test';
 
 test('store', async ({ app, page, capture }) => {
@@ -51,4 +51,12 @@ test('store without prices', async ({ app, page, capture }) => {
   await app.setSwitches({ network: 'offline' });
   await openStore(page);
   await capture('store-without-prices');
+});
+
+test('store: products loading, then unavailable', async ({ app, page, capture }) => {
+  await app.signIn({ isPhoneSlow: true, isStoreUnavailable: true });
+  await pressButton(page, /Open the Store$/);
+  await capture('store-loading');
+  await page.getByRole('button', { name: 'Try again' }).waitFor();
+  await capture('store-unavailable');
 });

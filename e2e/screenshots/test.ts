@@ -1,5 +1,5 @@
 import path from 'node:path';
-import type { Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 import { test as base } from '../support/test';
 
 const OUTPUT_DIRECTORY = 'screenshots';
@@ -7,6 +7,7 @@ const REGULAR_VIEWPORT = { width: 390, height: 844 };
 const SMALL_VIEWPORT = { width: 320, height: 568 };
 /** Long enough for a spring or an image transition to end. */
 const SETTLE_MS = 450;
+const MIN_TARGET_SIZE = 44;
 
 /**
  * A browser has no font scale, so this scales the text itself, by the `maxFontSizeMultiplier` of
@@ -39,6 +40,25 @@ function enlargeText(page: Page): Promise<void> {
   });
 }
 
+/** Describes each visible control that has no name or is smaller than a touch target. */
+function findInaccessibleControls(page: Page): Promise<string[]> {
+  const selector = ['button', 'checkbox', 'link', 'radio', 'switch', 'tab']
+    .map((role) => `[role="${role}"]`)
+    .join();
+  return page.locator(selector).evaluateAll(
+    (controls: HTMLElement[], minSize) =>
+      controls.flatMap((control) => {
+        const name = control.ariaLabel ?? control.innerText.trim();
+        const { offsetWidth, offsetHeight } = control;
+        const isAccessible = name !== '' && Math.min(offsetWidth, offsetHeight) >= minSize;
+        return isAccessible || !control.checkVisibility()
+          ? []
+          : `"${name}" ${offsetWidth}x${offsetHeight}`;
+      }),
+    MIN_TARGET_SIZE
+  );
+}
+
 /** Saves the current state in both themes; a main screen also at 320x568 and with 200% text. */
 type Capture = (name: string, options?: { isMainScreen: boolean }) => Promise<void>;
 
@@ -59,6 +79,7 @@ export const test = base.extend<{ capture: Capture }>({
     await page.emulateMedia({ colorScheme: 'dark' });
     await use(async (name, options) => {
       await saveImage(name, 'dark');
+      expect.soft(await findInaccessibleControls(page), `controls of ${name}`).toEqual([]);
       await page.emulateMedia({ colorScheme: 'light' });
       await saveImage(name, 'light');
       await page.emulateMedia({ colorScheme: 'dark' });

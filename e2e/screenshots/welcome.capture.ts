@@ -1,5 +1,5 @@
 import { range } from 'es-toolkit';
-import { pressButton } from '../support/storeActions';
+import { pressButton } from '../support/actions';
 import { test } from './test';
 
 test('welcome', async ({ app, page, capture }) => {

@@ -126,11 +126,8 @@ export function Sheet({
       handleIndicatorStyle={{ backgroundColor: colors.raised, width: 36 }}
       onDismiss={handleDismiss}
     >
-      <BottomSheetScrollView
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={{ paddingBottom: bottomPadding }}
-      >
-        <View style={{ pointerEvents: isOpen ? 'auto' : 'none' }}>
+      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+        <View style={{ paddingBottom: bottomPadding, pointerEvents: isOpen ? 'auto' : 'none' }}>
           <SheetContext value>{contentRef.current}</SheetContext>
         </View>
       </BottomSheetScrollView>

@@ -1,9 +1,9 @@
 import { Motion } from '@legendapp/motion';
 import { useValue } from '@legendapp/state/react';
 import { useEffect } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { GUTTER } from '@/theme/layout';
-import { useBottomPadding } from '@/theme/useBottomPadding';
 import { useColors } from '@/theme/useColors';
 import { useSpring } from '@/theme/useSpring';
 import { Text } from './Text';
@@ -12,14 +12,14 @@ import { toast$ } from './toast';
 
 const MIN_DURATION_MS = 5000;
 const READING_MS_PER_CHARACTER = 70;
-/** Clears the tab bar and a screen's bottom buttons. */
-const BOTTOM_OFFSET = 68;
+/** Clears the navigation bar. At the bottom, a toast would be under the keyboard or over a field. */
+const TOP_OFFSET = 56;
 
 /** Shows the current toast in inverted colors, so that it cannot be mistaken for content. */
 export function ToastHost() {
   const toast = useValue(toast$);
   const colors = useColors();
-  const bottom = useBottomPadding() + BOTTOM_OFFSET;
+  const top = useSafeAreaInsets().top + TOP_OFFSET;
   const spring = useSpring();
 
   useEffect(() => {
@@ -35,22 +35,22 @@ export function ToastHost() {
   return (
     <Motion.View
       key={message}
-      style={{ position: 'absolute', left: GUTTER, right: GUTTER, bottom }}
-      initial={{ opacity: 0, y: 16 }}
+      style={[styles.container, { top }]}
+      initial={{ opacity: 0, y: -16 }}
       animate={{ opacity: 1, y: 0 }}
       transition={spring}
     >
       <View
         role="status"
-        className="min-h-[52px] flex-row items-center rounded-card"
+        className="min-h-11 max-w-full flex-row items-center rounded-[22px]"
         style={{ backgroundColor: colors.primary, boxShadow: '0 6px 20px rgba(0,0,0,0.3)' }}
       >
-        <Text tone="background" className="flex-1 px-4 py-3">
+        <Text tone="background" className="shrink px-4 py-2.5 font-inter-medium">
           {message}
         </Text>
         {action && (
           <Touchable
-            className="justify-center self-stretch px-4"
+            className="justify-center self-stretch pr-4 pl-1"
             onPress={() => {
               toast$.set(null);
               action.onPress();
@@ -65,3 +65,13 @@ export function ToastHost() {
     </Motion.View>
   );
 }
+
+const styles = StyleSheet.create({
+  container: {
+    position: 'absolute',
+    left: GUTTER,
+    right: GUTTER,
+    alignItems: 'center',
+    pointerEvents: 'box-none',
+  },
+});

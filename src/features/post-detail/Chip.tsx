@@ -20,9 +20,7 @@ export function Chip({ label, isSelected, className, ...props }: ChipProps) {
       )}
       {...props}
     >
-      <Text className="font-inter-medium" tone={isSelected ? 'accent' : 'primary'}>
-        {label}
-      </Text>
+      <Text className="font-inter-medium">{label}</Text>
     </Touchable>
   );
 }

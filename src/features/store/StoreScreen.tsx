@@ -42,7 +42,7 @@ export function StoreScreen() {
         <CheckoutNotice checkout={checkout} />
       </View>
       <ScrollView contentContainerStyle={{ paddingBottom }}>
-        <View className="px-4 pt-1">
+        <View className="px-4 pt-3">
           <Text
             variant="figure"
             aria-label={`Balance: ${formatCount(balance, 'credit')}`}

@@ -16,12 +16,12 @@ export const STALLED_PHASES: Record<
   'waiting-for-wifi': {
     icon: 'wifi-outline',
     title: 'Waiting for Wi-Fi',
-    message: 'Uploads carry on by themselves once you’re on Wi-Fi.',
+    message: 'Uploads carry on once you’re on Wi-Fi.',
   },
   offline: {
     icon: 'cloud-offline-outline',
     title: 'You’re offline',
-    message: 'Uploads carry on by themselves once you’re back.',
+    message: 'Uploads carry on once you’re back online.',
   },
   'storage-full': {
     icon: 'warning-outline',
