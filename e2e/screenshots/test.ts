@@ -48,7 +48,8 @@ function findInaccessibleControls(page: Page): Promise<string[]> {
   return page.locator(selector).evaluateAll(
     (controls: HTMLElement[], minSize) =>
       controls.flatMap((control) => {
-        const name = control.ariaLabel ?? control.innerText.trim();
+        // An icon is a private-use character, which is no name.
+        const name = control.ariaLabel ?? control.textContent.replace(/\p{Co}/gu, '').trim();
         const { offsetWidth, offsetHeight } = control;
         const isAccessible = name !== '' && Math.min(offsetWidth, offsetHeight) >= minSize;
         return isAccessible || !control.checkVisibility()
