@@ -78,6 +78,10 @@ export async function createAccount(scope: SessionScope): Promise<Account> {
     settings$,
     deviceHash,
     open,
-    setAiConsent: (hasAiConsent) => services.userData.savePreferences(userId, { hasAiConsent }),
+    async setAiConsent(hasAiConsent) {
+      await services.userData.savePreferences(userId, { hasAiConsent });
+      // The listener reports the write later, and until then the question would count as open.
+      user$.set((user) => user && { ...user, preferences: { hasAiConsent } });
+    },
   };
 }
