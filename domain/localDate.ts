@@ -25,6 +25,15 @@ export function getLocalDate(captureTime: CaptureTime): LocalDate {
   return getWallClock(captureTime).toISOString().slice(0, 10);
 }
 
+type DayPeriod = 'morning' | 'afternoon' | 'evening' | 'night';
+
+export function getDayPeriod(captureTime: CaptureTime): DayPeriod {
+  const hour = getWallClock(captureTime).getUTCHours();
+  if (hour < 4 || hour >= 22) return 'night';
+  if (hour < 12) return 'morning';
+  return hour < 18 ? 'afternoon' : 'evening';
+}
+
 export function shiftDate(date: LocalDate, dayCount: number): LocalDate {
   return new Date(Date.parse(date) + dayCount * DAY_MS).toISOString().slice(0, 10);
 }

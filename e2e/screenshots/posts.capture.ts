@@ -85,10 +85,10 @@ test('posting', async ({ app, page, capture }) => {
   await capture('posting-share-cancelled');
   await getButton(page, 'Share again').click();
   await getButton(page, 'Share').click();
-  await capture('posting-question', MAIN_SCREEN);
+  await capture('posting-question');
   await getButton(page, 'Save to Photos, in order').click();
   await page.getByRole('heading', { name: 'Saved to Photos' }).waitFor();
-  await capture('posting-saved-to-photos');
+  await capture('posting-saved-to-photos', MAIN_SCREEN);
   await getButton(page, 'Yes, I posted it').click();
   await capture('post-detail-posted');
 });

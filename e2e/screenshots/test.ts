@@ -86,15 +86,16 @@ export const test = base.extend<{ capture: Capture }>({
       await page.emulateMedia({ colorScheme: 'dark' });
       if (!options?.isMainScreen) return;
 
-      await page.setViewportSize(SMALL_VIEWPORT);
-      await saveImage(name, 'small');
-      await page.setViewportSize(REGULAR_VIEWPORT);
       await page.waitForTimeout(SETTLE_MS);
       await enlargeText(page);
       await saveImage(name, 'large-text');
       await page.evaluate(() => {
         document.adoptedStyleSheets = [];
       });
+      // Last, because an open sheet keeps the small screen's top inset after the resize.
+      await page.setViewportSize(SMALL_VIEWPORT);
+      await saveImage(name, 'small');
+      await page.setViewportSize(REGULAR_VIEWPORT);
     });
   },
 });

@@ -18,11 +18,15 @@ export function formatDate(date: LocalDate, today: LocalDate = getPhoneDate()): 
   return format(parseISO(date), isCurrentYear ? 'd MMMM' : 'd MMMM yyyy');
 }
 
+export function formatWeekday(date: LocalDate): string {
+  return format(parseISO(date), 'EEEE');
+}
+
 /** Returns `Today`, `Yesterday` or `Saturday 27 June`. */
 export function formatDay(date: LocalDate, today: LocalDate = getPhoneDate()): string {
   if (date === today) return 'Today';
   if (date === shiftDate(today, -1)) return 'Yesterday';
-  return `${format(parseISO(date), 'EEEE')} ${formatDate(date, today)}`;
+  return `${formatWeekday(date)} ${formatDate(date, today)}`;
 }
 
 /** Returns `24 June, 10:36`, as the clock showed at the capture location. */

@@ -1,6 +1,7 @@
+import { getDayPeriod } from '@domain/localDate';
 import type { Post, PostState } from '@domain/post';
 import { formatCount } from '@/utils/formatCount';
-import { formatDate, formatDay } from '@/utils/formatDate';
+import { formatDate, formatWeekday } from '@/utils/formatDate';
 
 const STATE_LABELS: Record<PostState, string> = {
   ready: 'Ready',
@@ -9,9 +10,10 @@ const STATE_LABELS: Record<PostState, string> = {
   discarded: 'Discarded',
 };
 
-/** Returns the place, or the day for a post without a location. */
-export function getPostTitle(post: Post): string {
-  return post.placeLabel ?? formatDay(post.date);
+/** Returns the place, or without a location a time such as `Saturday morning`. */
+export function getPostTitle({ placeLabel, date, slides: [cover] }: Post): string {
+  if (placeLabel) return placeLabel;
+  return cover ? `${formatWeekday(date)} ${getDayPeriod(cover)}` : formatWeekday(date);
 }
 
 export function getPostStateLabel(post: Post): string {

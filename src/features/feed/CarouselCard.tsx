@@ -27,11 +27,9 @@ export function CarouselCard({ post, onPress }: { post: Post; onPress(): void })
         <Pill label={getPostStateLabel(post)} />
       </View>
       <View className="mt-auto p-4">
-        {post.placeLabel && (
-          <Text variant="overline" tone="onImage" maxFontSizeMultiplier={1.3}>
-            {formatDate(post.date)}
-          </Text>
-        )}
+        <Text variant="overline" tone="onImage" maxFontSizeMultiplier={1.3}>
+          {formatDate(post.date)}
+        </Text>
         <Text variant="title" tone="onImage" numberOfLines={2}>
           {getPostTitle(post)}
         </Text>

@@ -42,11 +42,9 @@ export function StoryCard({ post, imageWidth, isWide, onPress }: StoryCardProps)
         />
       </View>
       <View className={isWide ? 'flex-1 justify-end gap-1 p-4' : 'absolute inset-x-3 bottom-2.5'}>
-        {post.placeLabel && (
-          <Text variant="overline" {...detailProps}>
-            {formatDate(post.date)}
-          </Text>
-        )}
+        <Text variant="overline" {...detailProps}>
+          {formatDate(post.date)}
+        </Text>
         <Text
           variant="heading"
           tone={tone}

@@ -31,10 +31,8 @@ type SheetName = 'swap' | 'refine' | 'crop' | 'options';
 /** The space that stays between the caret and the keyboard. */
 const KEYBOARD_OFFSET = 48;
 
-function getSubtitle({ date, placeLabel, postedAt }: Post): string | undefined {
-  if (postedAt !== null) return `Posted ${formatDate(getPhoneDate(postedAt))}`;
-  // Without a place, the title is the day.
-  return placeLabel ? formatDay(date) : undefined;
+function getSubtitle({ date, postedAt }: Post): string {
+  return postedAt === null ? formatDay(date) : `Posted ${formatDate(getPhoneDate(postedAt))}`;
 }
 
 interface PostEditorProps {

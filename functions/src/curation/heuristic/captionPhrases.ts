@@ -1,4 +1,4 @@
-import { DAY_MS, getLocalDate, HOUR_MS } from '@domain/localDate';
+import { DAY_MS, getDayPeriod, getLocalDate, HOUR_MS } from '@domain/localDate';
 import { compact, mapValues, meanBy, sortBy, upperFirst } from 'es-toolkit';
 import type { CaptionRequest } from '../Curator';
 import type { MeasuredAsset } from '../MeasuredAsset';
@@ -7,7 +7,6 @@ import {
   DARK_BRIGHTNESS,
   formatClockTime,
   formatCount,
-  getDayPeriod,
   listMainColors,
   WARM_WARMTH,
 } from './vocabulary';

@@ -1,3 +1,4 @@
+import { getDayPeriod } from '@domain/localDate';
 import { compact, maxBy, sortBy, upperFirst } from 'es-toolkit';
 import type { Shot } from '../Curator';
 import { getTraitMatch, getTraitValue, type TraitWeights } from '../learning/traits';
@@ -7,7 +8,6 @@ import {
   DARK_BRIGHTNESS,
   formatClockTime,
   formatCount,
-  getDayPeriod,
   listMainColors,
   WARM_WARMTH,
 } from './vocabulary';

@@ -10,15 +10,6 @@ const NUMBER_WORDS = 'zero one two three four five six seven eight nine ten'.spl
 /** Nobody picks a photo for its greys. */
 const NEUTRAL_COLORS: ColorName[] = ['grey', 'black', 'white', 'brown'];
 
-type DayPeriod = 'morning' | 'afternoon' | 'evening' | 'night';
-
-export function getDayPeriod(captureTime: CaptureTime): DayPeriod {
-  const hour = getWallClock(captureTime).getUTCHours();
-  if (hour < 4 || hour >= 22) return 'night';
-  if (hour < 12) return 'morning';
-  return hour < 18 ? 'afternoon' : 'evening';
-}
-
 /** Formats the wall clock at the capture location. */
 export function createTimeFormatter(options: Intl.DateTimeFormatOptions) {
   let format: Intl.DateTimeFormat | undefined;
