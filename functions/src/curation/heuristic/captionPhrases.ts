@@ -65,9 +65,11 @@ function collectFacts({ slides, town }: CaptionRequest) {
   const end = assets.at(-1) ?? start;
   const getMean = (measure: (analysis: MeasuredAsset['analysis']) => number) =>
     meanBy(assets, ({ analysis }) => measure(analysis));
-  const meanColorFractions = mapValues(start.analysis.colorFractions, (_, color) =>
-    getMean(({ colorFractions }) => colorFractions[color])
-  );
+  // The fraction that most slides reach, so that one vivid slide cannot color the whole post.
+  const sharedColorFractions = mapValues(start.analysis.colorFractions, (_, color) => {
+    const fractions = assets.map(({ analysis }) => analysis.colorFractions[color]);
+    return fractions.sort((first, second) => second - first)[Math.floor(assets.length / 2)] ?? 0;
+  });
   const period = getDayPeriod(assets[Math.floor(assets.length / 2)] ?? start);
   const hourCount = Math.round((end.takenAt - start.takenAt) / HOUR_MS);
   const isLate = period === 'evening' || period === 'night';
@@ -80,7 +82,7 @@ function collectFacts({ slides, town }: CaptionRequest) {
     period: hourCount >= 5 ? 'day' : period,
     /** Empty, or " in Paris", or " near Page". */
     where: town ? ` ${town.isInside ? 'in' : 'near'} ${town.name}` : '',
-    colors: listMainColors(meanColorFractions, MIN_THEME_COLOR_FRACTION).slice(0, 2),
+    colors: listMainColors(sharedColorFractions, MIN_THEME_COLOR_FRACTION).slice(0, 2),
     isAfterDark: isLate && getMean(({ brightness }) => brightness) < DARK_BRIGHTNESS,
     isWarm: getMean(({ warmth }) => warmth) > WARM_WARMTH,
   };

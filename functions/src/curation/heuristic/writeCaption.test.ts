@@ -1,7 +1,7 @@
 import { buildMeasuredAssets, curatePost } from '@dev/testing/curationFactories';
 import { buildAsset } from '@dev/testing/factories';
 import { DAY_MS, HOUR_MS } from '@domain/localDate';
-import { range } from 'es-toolkit';
+import { mapValues, range } from 'es-toolkit';
 
 const BERKELEY = { lat: 37.87, lng: -122.27 };
 const PARIS = { lat: 48.86, lng: 2.35 };
@@ -48,4 +48,18 @@ test.each([
     analysis: { brightness },
   }));
   expect(/after dark/i.test((await curatePost(assets)).caption)).toBe(isSaid);
+});
+
+test('a color that only one of two slides has is never named', async () => {
+  const assets = await buildMeasuredAssets(0, 2);
+  for (const [index, { analysis }] of assets.entries()) {
+    const mainColor = index === 0 ? 'orange' : 'grey';
+    analysis.colorFractions = mapValues(analysis.colorFractions, (_, color) =>
+      Number(color === mainColor)
+    );
+  }
+  const usedCaptions = [];
+  for (const _ of range(12))
+    usedCaptions.push((await curatePost(assets, { usedCaptions })).caption);
+  expect(usedCaptions.join()).not.toMatch(/orange/i);
 });
