@@ -46,7 +46,6 @@ export function FeedScreen() {
   return (
     <Screen>
       <LegendList
-        key={width}
         data={buildFeedRows(feedPosts)}
         keyExtractor={(row) => row.key}
         getItemType={(row) => row.type}
