@@ -1,5 +1,8 @@
+import { createFakeServices } from '@dev/testing/createFakeServices';
+import { buildUser } from '@dev/testing/factories';
 import { startFakeSession } from '@dev/testing/startFakeSession';
 import { when } from '@legendapp/state';
+import { delay } from 'es-toolkit';
 
 test('a saved AI answer applies before the listener reports it', async () => {
   const { session, services } = await startFakeSession();
@@ -14,4 +17,16 @@ test('an account that could not be opened offline opens on reconnection', async 
   connection$.set('wifi');
   await when(() => session.account.status$.get() !== 'opening');
   expect(session.account.status$.get()).toBe('open');
+});
+
+test('a new account opens although no listener reports its creation', async () => {
+  const fakes = createFakeServices({ documents: { user: null } });
+  fakes.handlers.openAccount = async () => {
+    await delay(0);
+    fakes.server.documents.user = buildUser();
+    return { isModelConfigured: false };
+  };
+  const { session } = await startFakeSession({ overrides: fakes.services });
+  await when(() => session.account.status$.get() === 'open');
+  expect(session.account.user$.get()).toEqual(buildUser());
 });

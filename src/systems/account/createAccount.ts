@@ -1,6 +1,6 @@
 import { getApiErrorReason } from '@domain/apiError';
 import { isSubscribed, type User } from '@domain/user';
-import { type Observable, observable } from '@legendapp/state';
+import { type Observable, observable, when } from '@legendapp/state';
 import { disposeOnAbort } from '@/utils/disposeOnAbort';
 import type { SessionScope } from '../session/SessionScope';
 import { createPersistedObservable } from '../storage/createPersistedObservable';
@@ -48,21 +48,26 @@ export async function createAccount(scope: SessionScope): Promise<Account> {
     try {
       const { isModelConfigured } = await services.api.call('openAccount', { deviceHash });
       isModelConfigured$.set(isModelConfigured);
-      status$.set('open');
+      if (status$.peek() !== 'deleted') status$.set('open');
     } catch (error) {
       status$.set(getApiErrorReason(error) === 'account-deleted' ? 'deleted' : 'unreachable');
     }
   }
 
-  const stopWatching = services.userData.watchUser(userId, (user) => {
-    const isDeleted = user ? user.deletedAt !== null : user$.peek() !== null;
-    if (isDeleted) status$.set('deleted');
-    else user$.set(user);
-  });
+  function watchUser() {
+    if (signal.aborted) return;
+    const stopWatching = services.userData.watchUser(userId, (user) => {
+      if (user?.deletedAt === null) user$.set(user);
+      else status$.set('deleted');
+    });
+    disposeOnAbort(signal, stopWatching);
+  }
+
+  // A listener that starts while the server creates the document can miss the creation.
+  void when(() => user$.get() !== null || status$.get() === 'open', watchUser);
   const stopRetrying = connection$.onChange(({ value }) => {
     if (value !== 'offline' && status$.peek() === 'unreachable') void open();
   });
-  disposeOnAbort(signal, stopWatching);
   disposeOnAbort(signal, stopRetrying);
   void open();
 

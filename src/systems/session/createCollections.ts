@@ -11,14 +11,15 @@ export async function createCollections(
   scope: SessionScope,
   { account }: { account: Account }
 ): Promise<Collections> {
+  const canWatch = () => account.user$.get() !== null;
   // The lists empty as soon as a deletion starts, although the server needs longer.
-  const isDeletingMedia = () => account.isDeletingMedia$.get();
+  const mediaOptions = { canWatch, isHidden: () => account.isDeletingMedia$.get() };
   const [assets, jobs, posts, creditEntries, rules] = await Promise.all([
-    createCachedCollection(scope, 'assets', isDeletingMedia),
-    createCachedCollection(scope, 'jobs', isDeletingMedia),
-    createCachedCollection(scope, 'posts', isDeletingMedia),
-    createCachedCollection(scope, 'creditEntries'),
-    createCachedCollection(scope, 'rules'),
+    createCachedCollection(scope, 'assets', mediaOptions),
+    createCachedCollection(scope, 'jobs', mediaOptions),
+    createCachedCollection(scope, 'posts', mediaOptions),
+    createCachedCollection(scope, 'creditEntries', { canWatch }),
+    createCachedCollection(scope, 'rules', { canWatch }),
   ]);
   return { assets, jobs, posts, creditEntries, rules };
 }

@@ -4,6 +4,7 @@ import {
   type ObservableParam,
   observable,
   observe,
+  when,
 } from '@legendapp/state';
 import { isEqual } from 'es-toolkit';
 import type { UserCollections } from '@/services/UserData';
@@ -20,6 +21,13 @@ export interface CachedCollection<Document> {
   put(document: Document): void;
 }
 
+/** Both functions are reactive. */
+interface CollectionOptions {
+  /** The listener starts once this returns true. */
+  canWatch(): boolean;
+  isHidden?(): boolean;
+}
+
 /** A reply and a snapshot can arrive in either order; where there is a revision, it decides. */
 function isNewer(document: { id: string; revision?: number }, current?: typeof document): boolean {
   return (document.revision ?? 0) >= (current?.revision ?? 0) && !isEqual(document, current);
@@ -29,7 +37,7 @@ function isNewer(document: { id: string; revision?: number }, current?: typeof d
 export async function createCachedCollection<Name extends keyof UserCollections>(
   { services, userId, storage, signal }: SessionScope,
   name: Name,
-  isHidden: () => boolean = () => false
+  { canWatch, isHidden }: CollectionOptions
 ): Promise<CachedCollection<UserCollections[Name]>> {
   type Document = UserCollections[Name];
   const documentsById = await storage.readAll<Document>(`${name}/`);
@@ -55,10 +63,12 @@ export async function createCachedCollection<Name extends keyof UserCollections>
 
   const stopPublishing = observe(() => {
     changeCount$.get();
-    (documents$ as ObservableParam<Document[]>).set(isHidden() ? [] : [...documentsById.values()]);
+    (documents$ as ObservableParam<Document[]>).set(
+      isHidden?.() ? [] : [...documentsById.values()]
+    );
   });
 
-  const stopWatching = services.userData.watchCollection(userId, name, (documents) => {
+  function applySnapshot(documents: Document[]) {
     const snapshot = new Map(documents.map((document) => [document.id, document]));
     const updated = documents.filter((document) => document !== previousSnapshot.get(document.id));
     const removedIds = [...previousSnapshot.keys()].filter((id) => !snapshot.has(id));
@@ -67,9 +77,12 @@ export async function createCachedCollection<Name extends keyof UserCollections>
       applyChanges(updated, removedIds);
       isSynced$.set(true);
     });
-  });
+  }
 
   disposeOnAbort(signal, stopPublishing);
-  disposeOnAbort(signal, stopWatching);
+  void when(canWatch, () => {
+    if (signal.aborted) return;
+    disposeOnAbort(signal, services.userData.watchCollection(userId, name, applySnapshot));
+  });
   return { documents$, isSynced$, put: (document) => applyChanges([document], []) };
 }
