@@ -195,3 +195,8 @@ textarea {
 .system-banner strong {
   display: block;
 }
+
+/* A browser scrolls a clipping view to reveal a focused pin. A phone never does. */
+[data-testid="map"] .overflow-hidden {
+  overflow: clip;
+}

@@ -21,11 +21,13 @@ export async function startMediaServer(middleware: RequestHandler[] = []) {
     verify: (request: object, _response: unknown, rawBody: Buffer) =>
       void Object.assign(request, { rawBody }),
   };
+  const handledRequests: Promise<unknown>[] = [];
   const server = express()
     .use(express.json(parserOptions), express.raw({ ...parserOptions, type: '*/*' }))
-    .use(...middleware, (request, response) =>
-      handleMediaRequest(context, request as Parameters<typeof handleMediaRequest>[1], response)
-    )
+    .use(...middleware, (request, response) => {
+      const mediaRequest = request as Parameters<typeof handleMediaRequest>[1];
+      handledRequests.push(handleMediaRequest(context, mediaRequest, response));
+    })
     .listen(0, '127.0.0.1');
   await once(server, 'listening');
   const mediaUrl = `http://127.0.0.1:${(server.address() as AddressInfo).port}`;
@@ -48,6 +50,8 @@ export async function startMediaServer(middleware: RequestHandler[] = []) {
     async stop() {
       server.closeAllConnections();
       server.close();
+      // A handler outlives an aborted request, and still needs Firestore.
+      await Promise.all(handledRequests);
       await context.dispose();
     },
   };

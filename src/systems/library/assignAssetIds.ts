@@ -24,9 +24,12 @@ export function assignAssetIds(
   const foreignAssets = remoteAssets.filter((asset) => isFromOtherDevice(asset, deviceHash));
   const unlinkedAssets = groupBy(sortBy(foreignAssets, ['takenAt', 'localId']), getFingerprint);
 
+  const getOwnId = (entry: IndexEntry) => createAssetId(deviceHash, entry.localId);
+  if (foreignAssets.length === 0) return new Map(entries.map((entry) => [getOwnId(entry), entry]));
+
   const entriesByAssetId = new Map<string, IndexEntry>();
   for (const entry of sortBy(entries, [getTakenAt, 'localId'])) {
-    const ownId = createAssetId(deviceHash, entry.localId);
+    const ownId = getOwnId(entry);
     const fingerprint = getFingerprint({ ...entry, takenAt: getTakenAt(entry) });
     const linkedAsset = remoteIds.has(ownId) ? undefined : unlinkedAssets[fingerprint]?.shift();
     entriesByAssetId.set(linkedAsset?.id ?? ownId, entry);
